@@ -75,6 +75,8 @@ export const ITEM_9_INDEX = 8;
 export const ITEM_9_FLAG = 'Item 9 positive';
 export const ITEM_9_ALERT = `${ITEM_9_FLAG} — assess safety per your protocol.`;
 
+export const UNLABELLED_SERIES_CAPTION = 'Scores without a label may be from different people.';
+
 export const DIFFICULTY_QUESTION =
   'If you checked off any problems, how difficult have these problems made it for you to do your work, take care of things at home, or get along with other people?';
 

@@ -10,8 +10,6 @@ export interface Rate {
   unit: RateUnit;
 }
 
-export const RATE_NAMES: Record<RateUnit, string> = { bpm: 'Heart rate', ms: 'RR interval' };
-
 const MS_PER_MINUTE = 60_000;
 
 export function convertRate(rate: Rate, targetUnit: RateUnit): number {

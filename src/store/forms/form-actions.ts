@@ -1,8 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { ScaleId } from '@/content/scales';
+import { SCALE_IDS } from '@/content/scales';
 
-export type FormId = ScaleId | 'qtc' | 'boxes' | 'equivalence' | 'bmi';
+export const FORM_IDS = [...SCALE_IDS, 'qtc', 'boxes', 'equivalence', 'bmi'] as const;
+export type FormId = (typeof FORM_IDS)[number];
 
 /** Removes the patient's values from a form. Display choices such as the unit or the method remain. */
 export const clearForm = createAction<FormId>('forms/clearForm');

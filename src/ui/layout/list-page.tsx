@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
@@ -13,11 +13,22 @@ const CONTENT_STYLE: ViewStyle = {
 // When enabled, a filter change would scroll to keep a previously visible row in view.
 const MAINTAIN_POSITION = { disabled: true };
 
+interface ListPageProps<Item> extends FlashListProps<Item> {
+  /** The list scrolls to the top when this value changes. */
+  scrollResetKey?: string;
+}
+
 /** The virtualized counterpart of ScrollPage. */
-export function ListPage<Item>(listProps: FlashListProps<Item>): ReactElement {
+export function ListPage<Item>({ scrollResetKey, ...listProps }: ListPageProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
+
   return (
     <View className="w-full max-w-maxContent flex-1 self-center">
       <FlashList
+        ref={listRef}
         contentContainerStyle={CONTENT_STYLE}
         {...KEYBOARD_SCROLL_PROPS}
         maintainVisibleContentPosition={MAINTAIN_POSITION}

@@ -48,6 +48,7 @@ const LIGHT_COLORS = {
   severity4Fill: '#991B1B',
   severity4Stroke: '#991B1B',
 
+  chartLabel: '#46554E',
   seriesBlue: '#0369A1',
   seriesViolet: '#7C3AED',
   seriesTeal: '#0F766E',
@@ -100,6 +101,7 @@ const DARK_COLORS: Palette = {
   severity4Fill: '#B91C1C',
   severity4Stroke: '#C62828',
 
+  chartLabel: '#BCCAC3',
   seriesBlue: '#38BDF8',
   seriesViolet: '#C4B5FD',
   seriesTeal: '#5EEAD4',

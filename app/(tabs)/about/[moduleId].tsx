@@ -1,0 +1,1 @@
+export { ModuleSourcesScreen as default } from '@/features/about/module-sources-screen';

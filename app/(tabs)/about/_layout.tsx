@@ -1,0 +1,4 @@
+export {
+  StackLayout as default,
+  STACK_SETTINGS as unstable_settings,
+} from '@/features/navigation/stack-layout';

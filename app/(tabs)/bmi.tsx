@@ -1,0 +1,1 @@
+export { BmiScreen as default } from '@/features/bmi/bmi-screen';

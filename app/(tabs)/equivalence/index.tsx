@@ -1,0 +1,1 @@
+export { EquivalenceScreen as default } from '@/features/equivalence/equivalence-screen';

@@ -1,0 +1,1 @@
+export { ReferenceTableScreen as default } from '@/features/equivalence/reference-table-screen';

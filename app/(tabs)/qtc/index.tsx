@@ -1,0 +1,1 @@
+export { QtcScreen as default } from '@/features/qtc/qtc-screen';

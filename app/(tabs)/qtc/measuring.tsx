@@ -1,0 +1,1 @@
+export { MeasuringScreen as default } from '@/features/qtc/measuring-screen';

@@ -1,0 +1,4 @@
+export { ErrorScreen as ErrorBoundary } from '@/features/navigation/error-screen';
+export { RootLayout as default } from '@/features/navigation/root-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

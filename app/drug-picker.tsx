@@ -1,0 +1,1 @@
+export { DrugPickerScreen as default } from '@/features/equivalence/drug-picker-screen';

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { QTC_REFERENCES } from '@/content/references';
+import { calculateQtc, type QtcResult } from '@/domain/qtc/calculate-qtc';
+import { formatQtcExport } from '@/domain/qtc/qtc-export';
+import { parseQtcInput } from '@/domain/qtc/qtc-form';
+import { useAppSelector } from '@/store/hooks';
+import { ListCard } from '@/ui/layout/list-card';
+import { ButtonRow } from '@/ui/layout/list-row';
+import { TabScreen } from '@/ui/layout/screen';
+
+import { ClearFormButton } from '../forms/clear-form-button';
+import { StaleInputPrompt } from '../forms/stale-input-prompt';
+import { ExportButtons } from '../results/export-buttons';
+import { NoticeList } from '../results/notice-list';
+import { ReferenceSections } from '../results/reference-sections';
+import { QtcComparisonSection } from './qtc-comparison-section';
+import { QtcFormCard } from './qtc-form-card';
+import { QtcFormulasCard } from './qtc-formulas-card';
+import { QtcResultCard } from './qtc-result-card';
+import { RateChartSection } from './rate-chart-section';
+import { WideQrsSection } from './wide-qrs-section';
+
+function QtcOutput({ result }: { result: QtcResult }): ReactElement {
+  return (
+    <>
+      <QtcResultCard result={result} />
+      <NoticeList notices={result.notices} />
+      {result.wideQrsEstimates && <WideQrsSection estimates={result.wideQrsEstimates} />}
+      {result.comparison && <QtcComparisonSection comparison={result.comparison} />}
+      <ExportButtons formatText={(timestampMs) => formatQtcExport(result, timestampMs)} />
+      <RateChartSection input={result.input} />
+    </>
+  );
+}
+
+export function QtcScreen(): ReactElement {
+  const form = useAppSelector((state) => state.qtcForm);
+  const { input, errors } = parseQtcInput(form);
+  const result = input && calculateQtc(input);
+
+  return (
+    <TabScreen title="QTc" icon="ecg" action={<ClearFormButton formId="qtc" />}>
+      <StaleInputPrompt formId="qtc" />
+      <QtcFormCard form={form} errors={errors} />
+      {result ? <QtcOutput result={result} /> : <QtcFormulasCard />}
+      <ListCard>
+        <ButtonRow
+          icon="ruler"
+          title="Measuring the QT"
+          subtitle="Diagram and small-box converter"
+          onPress={() => router.navigate('/qtc/measuring')}
+        />
+      </ListCard>
+      <ReferenceSections references={result?.references ?? QTC_REFERENCES} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import { ITEM_9_FLAG, type Scale, UNLABELLED_SERIES_CAPTION } from '@/content/scales';
+import { calculateSeriesChange } from '@/domain/scales/score-change';
+import type { Trend, TrendSeries } from '@/domain/scales/trend-series';
+import { Caption } from '@/ui/app-text';
+import { createDiamondsPath } from '@/ui/charts/geometry';
+import { Legend, LEGEND_SYMBOL_SIZE, LegendItem, LineLegendItem } from '@/ui/charts/legend';
+import { Card } from '@/ui/layout/card';
+import { useThemeColors } from '@/ui/theme/theme-root';
+
+import { SeriesChangeSummary } from './series-change-summary';
+import { groupSeriesByStyle } from './series-styles';
+import { TrendChart } from './trend-chart';
+
+const FLAG_SYMBOL_PATH = createDiamondsPath([{ x: LEGEND_SYMBOL_SIZE / 2, y: LEGEND_SYMBOL_SIZE / 2 }], 6);
+
+interface TrendCardProps {
+  scale: Scale;
+  trend: Trend;
+  selectedSeries: TrendSeries | null;
+}
+
+export function TrendCard({ scale, trend, selectedSeries }: TrendCardProps): ReactElement {
+  const colors = useThemeColors();
+  const seriesGroups = groupSeriesByStyle(trend.seriesList);
+  const change = selectedSeries && calculateSeriesChange(selectedSeries);
+  const changeHint = selectedSeries
+    ? 'Save another score with this label to see the change.'
+    : 'Choose a label to see its change.';
+
+  return (
+    <Card className="gap-2">
+      <TrendChart scale={scale} trend={trend} seriesGroups={seriesGroups} />
+      <Legend>
+        {seriesGroups.map(({ title, lineStyle }, groupIndex) => (
+          <LineLegendItem key={groupIndex} title={title} lineStyle={lineStyle} />
+        ))}
+        {trend.points.some(({ entry }) => entry.item9Positive) && (
+          <LegendItem title={ITEM_9_FLAG}>
+            <Path d={FLAG_SYMBOL_PATH} fill={colors.destructive} />
+          </LegendItem>
+        )}
+      </Legend>
+      {trend.seriesList.some((series) => series.label === null) && (
+        <Caption className="text-center">{UNLABELLED_SERIES_CAPTION}</Caption>
+      )}
+      {!change && trend.seriesList.some((series) => series.label !== null) && (
+        <Caption className="text-center">{changeHint}</Caption>
+      )}
+      {change && <SeriesChangeSummary change={change} />}
+    </Card>
+  );
+}
