@@ -19,7 +19,7 @@ function estimateByBogossian({ qtMs, rate }: EcgReading, qrsMs: number): WideQrs
     notation: 'QT − 0.5 × QRS, then Hodges',
     ...createQtcValue(
       HODGES.calculateQtcMs({ qtMs: qtMs - 0.5 * qrsMs, rate }),
-      `(${qtMs} − 0.5 × ${qrsMs}) + 1.75 × (${formatHeartRateTerm(rate)} − 60)`,
+      `${qtMs} − 0.5 × ${qrsMs} + 1.75 × (${formatHeartRateTerm(rate)} − 60)`,
     ),
   };
 }

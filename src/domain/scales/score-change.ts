@@ -32,7 +32,7 @@ export const IMPORTANT_CHANGE_FLAG = 'Reaches minimal important change';
 
 export function describeImportantChange({ minimalImportantChange }: Scale): string {
   const { points, citation } = minimalImportantChange;
-  return `The minimal important change is ${points} points (${citation.shortName}).`;
+  return `Minimal important change: ${points} points (${citation.shortName}).`;
 }
 
 function createDatedResult({ entry, timestampMs }: TrendPoint): DatedResult {

@@ -67,14 +67,8 @@ export function BmiFormCard({ form, errors }: BmiFormCardProps): ReactElement {
         selectedValue={form.displayUnits}
         onSelect={(displayUnits) => dispatch(updateBmiForm({ displayUnits }))}
       />
-      {isMetric ? (
-        <NumericFieldGroup fields={[heightField, ...weightFields]} />
-      ) : (
-        <>
-          <NumericFieldGroup fields={[heightField, inchesField]} />
-          <NumericFieldGroup fields={weightFields} />
-        </>
-      )}
+      <NumericFieldGroup fields={isMetric ? [heightField] : [heightField, inchesField]} />
+      <NumericFieldGroup fields={weightFields} />
     </Card>
   );
 }

@@ -65,7 +65,7 @@ export function BmiCard({ bmi }: { bmi: Bmi }): ReactElement {
 export function WeightChangeCard({ change }: { change: WeightChange }): ReactElement {
   useAnnouncement(summarizeWeightChange(change));
   return (
-    <Card accentTone={change.isSignificantGain ? 'severity2' : 'neutral'} className="gap-0.5">
+    <Card accentTone={change.isSignificantGain ? 'severity2' : undefined} className="gap-0.5">
       <CardHeading title="Weight change">
         {change.isSignificantGain && <Chip title={SIGNIFICANT_GAIN_FLAG} tone="severity2" />}
       </CardHeading>

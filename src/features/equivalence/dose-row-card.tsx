@@ -36,7 +36,7 @@ export function DoseRowCard({
         <Pressable
           role="button"
           accessibilityHint="Changes the drug"
-          className="min-h-target flex-1 flex-row flex-wrap content-center items-center gap-x-2 active:opacity-60"
+          className="min-h-target flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 py-2.5 active:opacity-60"
           onPress={() => openDrugPicker(rowId)}
         >
           <AppText variant="rowStrong">{displayName}</AppText>

@@ -82,7 +82,7 @@ export function EquivalenceScreen(): ReactElement {
           <EmptyState
             icon="swap"
             title="Convert an antipsychotic dose"
-            message={`Add one drug or several, oral or depot. Each is converted as ${METHODS[methodId].basis}.`}
+            message="Add one drug or several, oral or depot, to see each equivalent and the total."
           >
             <Button title="Choose a drug" icon="plus" onPress={() => openDrugPicker(getNextRowId(rows))} />
           </EmptyState>

@@ -36,6 +36,13 @@ export function OtherMethodSection({ comparison }: { comparison: MethodCompariso
           </AppText>
         )}
         {exclusionNote !== null && <Caption className="py-2.5">{exclusionNote}</Caption>}
+        {dddAsChlorpromazine && (
+          <TotalRow
+            title={DDD_AS_CHLORPROMAZINE_LABEL}
+            total={dddAsChlorpromazine}
+            unit={METHODS.consensus.unit}
+          />
+        )}
         {rows.map(
           ({ drug, equivalent, referenceNote }, rowIndex) =>
             equivalent && (
@@ -45,13 +52,6 @@ export function OtherMethodSection({ comparison }: { comparison: MethodCompariso
                 <Caption>{referenceNote}</Caption>
               </View>
             ),
-        )}
-        {dddAsChlorpromazine && (
-          <TotalRow
-            title={DDD_AS_CHLORPROMAZINE_LABEL}
-            total={dddAsChlorpromazine}
-            unit={METHODS.consensus.unit}
-          />
         )}
       </ListCard>
     </Section>

@@ -27,10 +27,7 @@ function ReferenceDose({ drug, methodId }: { drug: DrugRecord; methodId: MethodI
         {COLUMN_TITLES[methodId]}
       </AppText>
       {dose ? (
-        <>
-          <Figure text={dose.isExact ? dose.text : `≈${dose.text}`} caption="mg/day" />
-          <Caption>{describeReference(drug, methodId)}</Caption>
-        </>
+        <Figure text={dose.isExact ? dose.text : `≈${dose.text}`} caption="mg/day" />
       ) : (
         <AppText variant="row" color="textSecondary" className="py-1">
           {NO_DATA}
@@ -41,6 +38,9 @@ function ReferenceDose({ drug, methodId }: { drug: DrugRecord; methodId: MethodI
 }
 
 function ReferenceCard({ drug }: { drug: DrugRecord }): ReactElement {
+  const referenceNotes = [describeReference(drug, 'consensus'), describeReference(drug, 'ddd')].filter(
+    Boolean,
+  );
   return (
     <Card className="mb-2.5 gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -54,6 +54,7 @@ function ReferenceCard({ drug }: { drug: DrugRecord }): ReactElement {
         <ReferenceDose drug={drug} methodId="consensus" />
         <ReferenceDose drug={drug} methodId="ddd" />
       </Columns>
+      {referenceNotes.length > 0 && <Caption>{referenceNotes.join('\n')}</Caption>}
       <SourceNote drug={drug} />
     </Card>
   );

@@ -44,7 +44,7 @@ export function TotalCard({ result }: { result: MethodResult }): ReactElement {
       <ArithmeticLines lines={total.arithmeticLines} color="white" />
       <Caption color="tabInactive">{method.basis}</Caption>
       {exclusionNote !== null && (
-        <AppText variant="captionStrong" color="white" className="mt-1">
+        <AppText variant="detailStrong" color="white">
           {exclusionNote}
         </AppText>
       )}

@@ -1,19 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/ui/app-text';
+import { AppText, Caption } from '@/ui/app-text';
 import { useIsCompactLayout } from '@/ui/layout/use-layout';
 import { ArithmeticLines } from '@/ui/results/arithmetic-lines';
 
 interface FormulaRowProps {
   name: string;
   valueText: string;
+  notation?: string;
   arithmeticLines: string[];
   /** Null keeps the chip's column, so that the values of neighbouring rows stay aligned. */
   chip?: ReactNode;
 }
 
-export function FormulaRow({ name, valueText, arithmeticLines, chip }: FormulaRowProps): ReactElement {
+export function FormulaRow({
+  name,
+  valueText,
+  notation,
+  arithmeticLines,
+  chip,
+}: FormulaRowProps): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
     <View accessible className="py-2">
@@ -22,8 +29,9 @@ export function FormulaRow({ name, valueText, arithmeticLines, chip }: FormulaRo
           {name}
         </AppText>
         <AppText variant="figure">{valueText}</AppText>
-        {chip !== undefined && <View className="min-w-[90px] items-end">{chip}</View>}
+        {chip !== undefined && <View className="min-w-[96px] items-end">{chip}</View>}
       </View>
+      {notation !== undefined && <Caption color="text">{notation}</Caption>}
       <ArithmeticLines lines={arithmeticLines} />
     </View>
   );

@@ -96,7 +96,7 @@ export function QtcFormCard({ form, errors }: QtcFormCardProps): ReactElement {
         <>
           <Divider />
           <NumericFieldGroup fields={[configureIntervalField('qrs')]} />
-          <Caption>Optional. From {WIDE_QRS_FROM_MS} ms, adjusted estimates follow the results.</Caption>
+          <Caption>Optional. From {WIDE_QRS_FROM_MS} ms, adds adjusted estimates.</Caption>
           <NumericFieldGroup
             fields={[configureIntervalField('earlierQt'), configureRateField('earlierRate')]}
           />

@@ -19,7 +19,13 @@ export function WideQrsSection({ estimates }: { estimates: WideQrsEstimate[] }):
     <Section title={TITLE}>
       <ListCard>
         {estimates.map(({ name, qtcText, notation, arithmetic }) => (
-          <FormulaRow key={name} name={name} valueText={qtcText} arithmeticLines={[notation, arithmetic]} />
+          <FormulaRow
+            key={name}
+            name={name}
+            valueText={qtcText}
+            notation={notation}
+            arithmeticLines={[arithmetic]}
+          />
         ))}
         <View className="gap-1.5 py-2.5">
           {LIMITATIONS.wideQrs.map((limitation) => (

@@ -8,7 +8,7 @@ import { SearchField } from '@/ui/fields/search-field';
 
 import { getSeriesTitle } from './series-styles';
 
-const MAX_LABEL_CHIP_COUNT = 6;
+const MAX_LABEL_CHIP_COUNT = 4;
 
 interface LabelFilterProps {
   seriesList: TrendSeries[];

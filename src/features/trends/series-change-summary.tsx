@@ -11,7 +11,6 @@ import {
 import { AppText, Caption, Label } from '@/ui/app-text';
 import { Columns } from '@/ui/layout/columns';
 import { Divider } from '@/ui/layout/list-card';
-import { ArithmeticLines } from '@/ui/results/arithmetic-lines';
 import { Figure } from '@/ui/results/figure';
 
 import { ExportButtons } from '../results/export-buttons';
@@ -25,7 +24,9 @@ function ChangeColumn({ change }: { change: ScoreChange }): ReactElement {
         text={pointsText}
         caption={percentText === null ? pointsUnit : `${pointsUnit} · ${percentText}`}
       />
-      <ArithmeticLines lines={arithmeticLines} />
+      {arithmeticLines.map((line) => (
+        <Caption key={line}>{line}</Caption>
+      ))}
       {reachesImportantChange && (
         <AppText variant="captionStrong" color="infoText" className="mt-1">
           {IMPORTANT_CHANGE_FLAG}

@@ -2,14 +2,20 @@ import type { TrendSeries } from '@/domain/scales/trend-series';
 import type { LineStyle } from '@/ui/charts/chart';
 import type { ColorName } from '@/ui/theme/colors';
 
-/** The series that share one line style and one legend item. Each series is still a separate line. */
-export interface SeriesGroup {
-  title: string;
-  seriesList: TrendSeries[];
+export interface StyledSeries {
+  series: TrendSeries;
   lineStyle: LineStyle;
 }
 
+export interface SeriesLayers {
+  /** Each has its own line style and legend item. */
+  foreground: StyledSeries[];
+  /** The labels for which no colour is left. They share BACKGROUND_LINE_STYLE, but remain separate lines. */
+  background: TrendSeries[];
+}
+
 export const UNLABELLED_DASH_PATTERN = [3, 5];
+export const BACKGROUND_LINE_STYLE: LineStyle = { color: 'textSecondary', width: 1, opacity: 0.25 };
 
 const SERIES_COLORS: ColorName[] = ['text', 'seriesBlue', 'seriesViolet', 'seriesTeal'];
 
@@ -17,27 +23,23 @@ export function getSeriesTitle(series: TrendSeries): string {
   return series.label ?? 'No label';
 }
 
-function groupLabelledSeries(seriesList: TrendSeries[]): SeriesGroup[] {
-  if (seriesList.length > SERIES_COLORS.length) {
-    return [{ title: `${seriesList.length} labels`, seriesList, lineStyle: { color: 'text' } }];
-  }
-  return seriesList.map((series, seriesIndex) => ({
-    title: getSeriesTitle(series),
-    seriesList: [series],
-    lineStyle: { color: SERIES_COLORS[seriesIndex] ?? 'text' },
-  }));
-}
+/** The most recently used labels each get a colour. The unlabelled series is always dashed. */
+export function assignSeriesLayers(seriesList: TrendSeries[]): SeriesLayers {
+  const layers: SeriesLayers = { foreground: [], background: [] };
+  seriesList
+    .filter((series) => series.label !== null)
+    .forEach((series, seriesIndex) => {
+      const color = SERIES_COLORS[seriesIndex];
+      if (color) layers.foreground.push({ series, lineStyle: { color } });
+      else layers.background.push(series);
+    });
 
-/** Each label has its own colour while there are enough colours. The unlabelled series is always dashed. */
-export function groupSeriesByStyle(seriesList: TrendSeries[]): SeriesGroup[] {
-  const groups = groupLabelledSeries(seriesList.filter((series) => series.label !== null));
   const unlabelledSeries = seriesList.find((series) => series.label === null);
   if (unlabelledSeries) {
-    groups.push({
-      title: getSeriesTitle(unlabelledSeries),
-      seriesList: [unlabelledSeries],
+    layers.foreground.push({
+      series: unlabelledSeries,
       lineStyle: { color: 'textSecondary', dashPattern: UNLABELLED_DASH_PATTERN },
     });
   }
-  return groups;
+  return layers;
 }

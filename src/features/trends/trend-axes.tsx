@@ -6,12 +6,16 @@ import { formatDay, formatTime } from '@/domain/dates';
 import type { TrendPoint } from '@/domain/scales/trend-series';
 import { ChartBand } from '@/ui/charts/chart';
 import { ChartText } from '@/ui/charts/chart-text';
-import type { LinearScale, Point } from '@/ui/charts/geometry';
+import type { LinearScale } from '@/ui/charts/geometry';
 import { getSeverityTone } from '@/ui/theme/tones';
 
 import { getTimeDomain } from './trend-projection';
 
+/** The right end of each band is reserved for its name, so that no line crosses a name. */
+export const BAND_NAME_WIDTH = 68;
+
 const TEXT_PADDING = 6;
+const NAME_LINE_HEIGHT = 13;
 
 interface HorizontalExtent {
   left: number;
@@ -21,19 +25,16 @@ interface HorizontalExtent {
 interface SeverityBandsProps extends HorizontalExtent {
   scale: Scale;
   scaleY: LinearScale;
-  points: Point[];
 }
 
 /** Band edges lie halfway between whole totals, so that every point is inside exactly one band. */
-export function SeverityBands({ scale, scaleY, left, right, points }: SeverityBandsProps): ReactElement[] {
+export function SeverityBands({ scale, scaleY, left, right }: SeverityBandsProps): ReactElement[] {
   return scale.bands.map((band, bandIndex) => {
     const nextMinimum = scale.bands[bandIndex + 1]?.minimum ?? scale.maximumTotal + 1;
     const top = scaleY(nextMinimum - 0.5);
     const bottom = scaleY(band.minimum - 0.5);
-
-    // The name goes on the side of the band that has fewer points.
-    const bandPoints = points.filter(({ y }) => y > top && y < bottom);
-    const isNameOnRight = bandPoints.filter(({ x }) => x < (left + right) / 2).length > bandPoints.length / 2;
+    const words = band.name.split(' ');
+    const firstWordY = (top + bottom - (words.length - 1) * NAME_LINE_HEIGHT) / 2;
     return (
       <G key={band.name}>
         <ChartBand
@@ -49,13 +50,16 @@ export function SeverityBands({ scale, scaleY, left, right, points }: SeverityBa
           y={scaleY(band.minimum)}
           anchor="end"
         />
-        <ChartText
-          text={band.name}
-          x={isNameOnRight ? right - TEXT_PADDING : left + TEXT_PADDING}
-          y={top + 11}
-          anchor={isNameOnRight ? 'end' : 'start'}
-          color="chartLabel"
-        />
+        {words.map((word, wordIndex) => (
+          <ChartText
+            key={word}
+            text={word}
+            x={right - TEXT_PADDING}
+            y={firstWordY + wordIndex * NAME_LINE_HEIGHT}
+            anchor="end"
+            color="chartLabel"
+          />
+        ))}
       </G>
     );
   });

@@ -11,7 +11,7 @@ import { Card } from '@/ui/layout/card';
 import { useThemeColors } from '@/ui/theme/theme-root';
 
 import { SeriesChangeSummary } from './series-change-summary';
-import { groupSeriesByStyle } from './series-styles';
+import { assignSeriesLayers, BACKGROUND_LINE_STYLE, getSeriesTitle } from './series-styles';
 import { TrendChart } from './trend-chart';
 
 const FLAG_SYMBOL_PATH = createDiamondsPath([{ x: LEGEND_SYMBOL_SIZE / 2, y: LEGEND_SYMBOL_SIZE / 2 }], 6);
@@ -24,7 +24,7 @@ interface TrendCardProps {
 
 export function TrendCard({ scale, trend, selectedSeries }: TrendCardProps): ReactElement {
   const colors = useThemeColors();
-  const seriesGroups = groupSeriesByStyle(trend.seriesList);
+  const layers = assignSeriesLayers(trend.seriesList);
   const change = selectedSeries && calculateSeriesChange(selectedSeries);
   const changeHint = selectedSeries
     ? 'Save another score with this label to see the change.'
@@ -32,11 +32,14 @@ export function TrendCard({ scale, trend, selectedSeries }: TrendCardProps): Rea
 
   return (
     <Card className="gap-2">
-      <TrendChart scale={scale} trend={trend} seriesGroups={seriesGroups} />
+      <TrendChart scale={scale} trend={trend} layers={layers} />
       <Legend>
-        {seriesGroups.map(({ title, lineStyle }, groupIndex) => (
-          <LineLegendItem key={groupIndex} title={title} lineStyle={lineStyle} />
+        {layers.foreground.map(({ series, lineStyle }) => (
+          <LineLegendItem key={series.key} title={getSeriesTitle(series)} lineStyle={lineStyle} />
         ))}
+        {layers.background.length > 0 && (
+          <LineLegendItem title={`${layers.background.length} more`} lineStyle={BACKGROUND_LINE_STYLE} />
+        )}
         {trend.points.some(({ entry }) => entry.item9Positive) && (
           <LegendItem title={ITEM_9_FLAG}>
             <Path d={FLAG_SYMBOL_PATH} fill={colors.destructive} />

@@ -3,69 +3,87 @@ import { G, Path } from 'react-native-svg';
 
 import type { Scale } from '@/content/scales';
 import type { Trend } from '@/domain/scales/trend-series';
-import { Chart, ChartLine } from '@/ui/charts/chart';
+import { Chart, ChartLine, type LineStyle } from '@/ui/charts/chart';
 import {
   createCirclesPath,
   createDiamondsPath,
   createLinearScale,
   createLinePath,
+  type Point,
 } from '@/ui/charts/geometry';
 import { useCardContentWidth } from '@/ui/layout/use-layout';
 import { useThemeColors } from '@/ui/theme/theme-root';
 
-import type { SeriesGroup } from './series-styles';
-import { SeverityBands, TimeAxis } from './trend-axes';
+import { BACKGROUND_LINE_STYLE, type SeriesLayers } from './series-styles';
+import { BAND_NAME_WIDTH, SeverityBands, TimeAxis } from './trend-axes';
 import { createTimeScale, projectPoints } from './trend-projection';
 import { summarizeTrend } from './trend-summary';
 
-const HEIGHT = 212;
-const PLOT = { left: 22, top: 4, bottom: 188 };
+const HEIGHT = 216;
+const PLOT = { left: 22, top: 4, bottom: 194 };
 const POINT_INSET = 12;
 
-const MAX_SPARSE_POINT_COUNT = 40;
-const SPARSE_MARKS = { lineWidth: 2, lineOpacity: 1, circleRadius: 3.5, diamondRadius: 7 };
-const DENSE_MARKS = { lineWidth: 0.75, lineOpacity: 0.3, circleRadius: 1.25, diamondRadius: 3 };
+/** Above this count, full-size markers would hide each other. */
+const MAX_MARKER_COUNT = 20;
 
 interface TrendChartProps {
   scale: Scale;
   trend: Trend;
-  seriesGroups: SeriesGroup[];
+  layers: SeriesLayers;
 }
 
-export function TrendChart({ scale, trend, seriesGroups }: TrendChartProps): ReactElement {
+function SeriesLine({ points, lineStyle }: { points: Point[]; lineStyle: LineStyle }): ReactElement {
+  const colors = useThemeColors();
+  if (points.length > MAX_MARKER_COUNT)
+    return <ChartLine path={createLinePath(points)} {...lineStyle} width={1.25} />;
+  return (
+    <G>
+      <ChartLine path={createLinePath(points)} {...lineStyle} />
+      <Path
+        d={createCirclesPath(points, 3.5)}
+        fill={colors.card}
+        stroke={colors[lineStyle.color]}
+        strokeWidth={2}
+      />
+    </G>
+  );
+}
+
+/** A series with one point has no line to draw, so it gets a small ring. */
+function createBackgroundPath(points: Point[]): string {
+  return points.length === 1 ? createCirclesPath(points, 1.5) : createLinePath(points);
+}
+
+export function TrendChart({ scale, trend, layers }: TrendChartProps): ReactElement {
   const colors = useThemeColors();
   const width = useCardContentWidth();
-  const scaleX = createTimeScale(trend.points, [PLOT.left + POINT_INSET, width - POINT_INSET]);
+  const plotRight = width - BAND_NAME_WIDTH;
+  const scaleX = createTimeScale(trend.points, [PLOT.left + POINT_INSET, plotRight - POINT_INSET]);
   const scaleY = createLinearScale([-0.5, scale.maximumTotal + 0.5], [PLOT.bottom, PLOT.top]);
-  const plottedPoints = projectPoints(trend.points, scaleX, scaleY);
-  const marks = plottedPoints.length > MAX_SPARSE_POINT_COUNT ? DENSE_MARKS : SPARSE_MARKS;
+  const flaggedPoints = projectPoints(
+    trend.points.filter(({ entry }) => entry.item9Positive),
+    scaleX,
+    scaleY,
+  );
+  const backgroundPath = layers.background
+    .map((series) => createBackgroundPath(projectPoints(series.points, scaleX, scaleY)))
+    .join('');
 
   return (
     <Chart summary={summarizeTrend(scale, trend)} width={width} height={HEIGHT}>
-      <SeverityBands scale={scale} scaleY={scaleY} left={PLOT.left} right={width} points={plottedPoints} />
-      <TimeAxis points={trend.points} left={PLOT.left} right={width} y={PLOT.bottom + 15} />
-      {seriesGroups.map(({ seriesList, lineStyle }, groupIndex) => {
-        const lines = seriesList.map((series) => projectPoints(series.points, scaleX, scaleY));
-        return (
-          <G key={groupIndex} opacity={marks.lineOpacity}>
-            <ChartLine path={lines.map(createLinePath).join('')} {...lineStyle} width={marks.lineWidth} />
-            <Path
-              d={createCirclesPath(lines.flat(), marks.circleRadius)}
-              fill={colors.card}
-              stroke={colors[lineStyle.color]}
-              strokeWidth={2}
-            />
-          </G>
-        );
-      })}
+      <SeverityBands scale={scale} scaleY={scaleY} left={PLOT.left} right={width} />
+      <TimeAxis points={trend.points} left={PLOT.left} right={plotRight} y={PLOT.bottom + 14} />
+      <ChartLine path={backgroundPath} {...BACKGROUND_LINE_STYLE} />
+      {layers.foreground.map(({ series, lineStyle }) => (
+        <SeriesLine
+          key={series.key}
+          points={projectPoints(series.points, scaleX, scaleY)}
+          lineStyle={lineStyle}
+        />
+      ))}
       <Path
-        d={createDiamondsPath(
-          plottedPoints.filter((point) => point.isFlagged),
-          marks.diamondRadius,
-        )}
+        d={createDiamondsPath(flaggedPoints, flaggedPoints.length > MAX_MARKER_COUNT ? 2.5 : 7)}
         fill={colors.destructive}
-        stroke={colors.card}
-        strokeWidth={marks.lineWidth / 2}
       />
     </Chart>
   );

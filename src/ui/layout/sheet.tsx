@@ -37,7 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       className="flex-1 bg-scrim"
       onAccessibilityEscape={onClose}
     >
-      <Animated.View style={[{ flex: 1, marginTop: insets.top + SPACING.margin }, dragStyle]}>
+      <Animated.View style={[{ flex: 1, marginTop: insets.top + SPACING.gap }, dragStyle]}>
         <View className="flex-1 rounded-t-sheet bg-card" style={{ paddingBottom: insets.bottom }}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>

@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ScaleId } from '@/content/scales';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import type { PageScrollRef } from '@/ui/layout/scroll-page';
 
-/** The fraction of the window height that stays above a scrolled-to item, so that the last answer is visible. */
-const PRECEDING_HEIGHT_FRACTION = 0.2;
+/** The height that stays visible above a scrolled-to item: enough for the previous item's answer. */
+const PRECEDING_HEIGHT = 100;
 
 /** An itemIndex equal to the item count denotes the optional section after the last item. */
 interface ItemScrolling {
@@ -21,7 +21,6 @@ export function useItemScrolling(scaleId: ScaleId): ItemScrolling {
   const store = useAppStore();
   const scrollRef: PageScrollRef = useRef(null);
   const offsetsRef = useRef<number[]>([]);
-  const windowHeight = useWindowDimensions().height;
   const isAnimated = !useReducedMotion();
 
   const isUnanswered = useAppSelector((state) =>
@@ -36,7 +35,7 @@ export function useItemScrolling(scaleId: ScaleId): ItemScrolling {
   }
 
   function scrollToItem(itemIndex: number): void {
-    const offset = (offsetsRef.current[itemIndex] ?? 0) - windowHeight * PRECEDING_HEIGHT_FRACTION;
+    const offset = (offsetsRef.current[itemIndex] ?? 0) - PRECEDING_HEIGHT;
     scrollRef.current?.scrollTo({ y: Math.max(0, offset), animated: isAnimated });
   }
 

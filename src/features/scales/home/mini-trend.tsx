@@ -19,6 +19,7 @@ import { createTimeScale, projectPoints } from '../../trends/trend-projection';
 import { summarizeTrend } from '../../trends/trend-summary';
 
 const WIDTH = 112;
+const COMPACT_WIDTH = 84;
 const HEIGHT = 44;
 const INSET = 5;
 const MAX_POINT_COUNT = 12;
@@ -41,12 +42,13 @@ export function EmptyMiniTrend(): ReactElement | null {
 
 export function MiniTrend({ scaleId, series }: { scaleId: ScaleId; series: TrendSeries }): ReactElement {
   const colors = useThemeColors();
+  const width = useIsCompactLayout() ? COMPACT_WIDTH : WIDTH;
   const scale = SCALES[scaleId];
   const isLabelled = series.label !== null;
   const recentPoints = series.points.slice(0, MAX_POINT_COUNT);
   const points = projectPoints(
     recentPoints,
-    createTimeScale(recentPoints, [INSET, WIDTH - INSET]),
+    createTimeScale(recentPoints, [INSET, width - INSET]),
     createLinearScale([0, scale.maximumTotal], [HEIGHT - INSET, INSET]),
   );
   const linePath = createLinePath(points);
@@ -54,11 +56,11 @@ export function MiniTrend({ scaleId, series }: { scaleId: ScaleId; series: Trend
   return (
     <Chart
       summary={summarizeTrend(scale, { points: recentPoints, seriesList: [series] })}
-      width={WIDTH}
+      width={width}
       height={HEIGHT}
     >
       {isLabelled && points.length > 1 && (
-        <Path d={`${linePath}V${HEIGHT}H${WIDTH - INSET}z`} fill={colors.brand} fillOpacity={0.1} />
+        <Path d={`${linePath}V${HEIGHT}H${width - INSET}z`} fill={colors.brand} fillOpacity={0.1} />
       )}
       <ChartLine
         path={linePath}
