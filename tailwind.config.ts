@@ -15,6 +15,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's type declaration is not a module.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // react-native-web has its own reset, and Preflight would override placeholderTextColor in the preview.
+  corePlugins: { preflight: false },
   theme: {
     colors: mapValues(PALETTES.light, (_value, name) => `var(--color-${name})`),
     fontFamily: FONT_FAMILIES,

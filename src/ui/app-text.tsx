@@ -22,9 +22,9 @@ const VARIANT_CLASSES = {
   headerTitle: 'font-strong text-field',
   heading: 'font-heavy text-figure',
   screenTitle: 'font-heavy text-title tracking-[-0.5px]',
-  smallFigure: 'font-mono text-field',
-  figure: 'font-mono text-figure',
-  mainFigure: 'font-mono text-display tracking-[-1px]',
+  smallFigure: 'font-figure text-field',
+  figure: 'font-figure text-figure',
+  mainFigure: 'font-figure text-display tracking-[-1px]',
 };
 
 const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };

@@ -8,13 +8,13 @@ import { calculateBmiResult } from '@/domain/bmi/calculate-bmi';
 import { useAppSelector } from '@/store/hooks';
 import { TabScreen } from '@/ui/layout/screen';
 
+import { BmiFormCard } from './bmi-form-card';
+import { BmiCard, PendingResultCard, WeightChangeCard } from './bmi-result-cards';
 import { ClearFormButton } from '../forms/clear-form-button';
 import { StaleInputPrompt } from '../forms/stale-input-prompt';
 import { ExportButtons } from '../results/export-buttons';
 import { NoticeList } from '../results/notice-list';
 import { ReferenceSections } from '../results/reference-sections';
-import { BmiFormCard } from './bmi-form-card';
-import { BmiCard, PendingResultCard, WeightChangeCard } from './bmi-result-cards';
 
 export function BmiScreen(): ReactElement {
   const form = useAppSelector((state) => state.bmiForm);

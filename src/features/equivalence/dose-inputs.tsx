@@ -65,7 +65,7 @@ export function DoseInputs({
   const doseField: NumericFieldConfig = {
     label: getDoseLabel(drug),
     unit: isDosedDaily(drug) ? 'mg/day' : 'mg',
-    placeholder: `Accepts up to ${DOSE_RANGE_MG.maximum}`,
+    placeholder: `0–${DOSE_RANGE_MG.maximum}`,
     text: values.doseText,
     error: errors.dose,
     onChangeText: (doseText) => updateRow({ doseText }),

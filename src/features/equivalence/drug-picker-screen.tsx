@@ -11,8 +11,8 @@ import { AppText, Caption } from '@/ui/app-text';
 import { Sheet } from '@/ui/layout/sheet';
 import { Chip } from '@/ui/results/chip';
 
-import { NotFoundScreen } from '../navigation/not-found-screen';
 import { DrugSearchList } from './drug-search-list';
+import { NotFoundScreen } from '../navigation/not-found-screen';
 
 interface DrugOptionProps {
   drug: DrugRecord;

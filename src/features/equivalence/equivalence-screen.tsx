@@ -23,14 +23,14 @@ import { ListCard } from '@/ui/layout/list-card';
 import { ButtonRow } from '@/ui/layout/list-row';
 import { TabScreen } from '@/ui/layout/screen';
 
-import { ClearFormButton } from '../forms/clear-form-button';
-import { StaleInputPrompt } from '../forms/stale-input-prompt';
-import { ExportButtons } from '../results/export-buttons';
-import { ReferenceSections } from '../results/reference-sections';
 import { DoseRowCard } from './dose-row-card';
 import { openDrugPicker } from './open-drug-picker';
 import { OtherMethodSection } from './other-method-section';
 import { TotalCard } from './total-card';
+import { ClearFormButton } from '../forms/clear-form-button';
+import { StaleInputPrompt } from '../forms/stale-input-prompt';
+import { ExportButtons } from '../results/export-buttons';
+import { ReferenceSections } from '../results/reference-sections';
 
 const METHOD_OPTIONS: RadioOption<MethodId>[] = [
   { value: 'consensus', title: METHODS.consensus.name },

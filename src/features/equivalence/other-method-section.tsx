@@ -48,7 +48,8 @@ export function OtherMethodSection({ comparison }: { comparison: MethodCompariso
             equivalent && (
               <View key={rowIndex} className="py-2.5">
                 <AppText variant="captionStrong">{drug.displayName}</AppText>
-                <ArithmeticLines lines={equivalent.arithmeticLines} />
+                {/* The daily dose line is the same for both methods, and the drug's own card shows it. */}
+                <ArithmeticLines lines={equivalent.arithmeticLines.slice(-1)} />
                 <Caption>{referenceNote}</Caption>
               </View>
             ),

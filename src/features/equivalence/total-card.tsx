@@ -37,7 +37,7 @@ export function TotalCard({ result }: { result: MethodResult }): ReactElement {
         <AppText variant="mainFigure" color="white">
           {total.text}
         </AppText>
-        <AppText variant="bodyStrong" color="white">
+        <AppText variant="bodyStrong" color="white" className="max-w-full">
           {method.unit}
         </AppText>
       </View>

@@ -10,17 +10,17 @@ import { ListCard } from '@/ui/layout/list-card';
 import { ButtonRow } from '@/ui/layout/list-row';
 import { TabScreen } from '@/ui/layout/screen';
 
-import { ClearFormButton } from '../forms/clear-form-button';
-import { StaleInputPrompt } from '../forms/stale-input-prompt';
-import { ExportButtons } from '../results/export-buttons';
-import { NoticeList } from '../results/notice-list';
-import { ReferenceSections } from '../results/reference-sections';
 import { QtcComparisonSection } from './qtc-comparison-section';
 import { QtcFormCard } from './qtc-form-card';
 import { QtcFormulasCard } from './qtc-formulas-card';
 import { QtcResultCard } from './qtc-result-card';
 import { RateChartSection } from './rate-chart-section';
 import { WideQrsSection } from './wide-qrs-section';
+import { ClearFormButton } from '../forms/clear-form-button';
+import { StaleInputPrompt } from '../forms/stale-input-prompt';
+import { ExportButtons } from '../results/export-buttons';
+import { NoticeList } from '../results/notice-list';
+import { ReferenceSections } from '../results/reference-sections';
 
 function QtcOutput({ result }: { result: QtcResult }): ReactElement {
   return (

@@ -18,7 +18,7 @@ export function LegendItem({ title, children }: PropsWithChildren<{ title: strin
       <Svg width={LEGEND_SYMBOL_SIZE} height={LEGEND_SYMBOL_SIZE}>
         {children}
       </Svg>
-      <AppText variant="small" color="textSecondary" className="shrink">
+      <AppText variant="small" color="textSecondary" className="min-w-0 shrink">
         {title}
       </AppText>
     </View>

@@ -1,12 +1,18 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useRef, useState } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useRecyclingState } from '@shopify/flash-list';
+import { type PropsWithChildren, type ReactElement, useLayoutEffect } from 'react';
+import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
+import { DURATIONS_MS } from '../theme/tokens';
 
-/** Keeps the shadow of the row from being clipped. */
-const CONTAINER_STYLE: ViewStyle = { overflow: 'visible' };
+const ACTION_WIDTH = 88;
+const OPEN_OFFSET = -(ACTION_WIDTH + 8);
+const ACTIVATION_DISTANCE = 12;
+const TIMING = { duration: DURATIONS_MS.row };
 
 interface SwipeToDeleteProps extends PropsWithChildren {
   /** Identifies the item, so that a row which the list recycles for another item is closed. */
@@ -15,24 +21,32 @@ interface SwipeToDeleteProps extends PropsWithChildren {
 }
 
 export function SwipeToDelete({ itemKey, onDelete, children }: SwipeToDeleteProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [revealedKey, setRevealedKey] = useState<string | null>(null);
-  const isRecycled = revealedKey !== null && revealedKey !== itemKey;
-  useEffect(() => {
-    if (isRecycled) swipeableRef.current?.close();
-  }, [isRecycled]);
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemKey]);
+  const offset = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  useLayoutEffect(() => offset.set(0), [itemKey, offset]);
+
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsRevealed, true))
+    .onChange(({ changeX }) => offset.set(clamp(offset.get() + changeX, OPEN_OFFSET, 0)))
+    .onEnd(() => {
+      const isOpen = offset.get() < OPEN_OFFSET / 2;
+      offset.set(withTiming(isOpen ? OPEN_OFFSET : 0, TIMING));
+      scheduleOnRN(setIsRevealed, isOpen);
+    });
 
   function requestDeletion(): void {
-    swipeableRef.current?.close();
-    setRevealedKey(null);
+    offset.set(withTiming(0, TIMING));
+    setIsRevealed(false);
     onDelete();
   }
 
-  // The button exists only while revealed, so that screen readers do not find one behind every row.
-  function renderAction(): ReactElement {
-    return (
-      <View className="w-24 pl-2">
-        {revealedKey === itemKey && (
+  return (
+    <View>
+      {/* The button exists only while revealed, so that screen readers do not find one behind every row. */}
+      {isRevealed && (
+        <View className="absolute inset-y-0 right-0" style={{ width: ACTION_WIDTH }}>
           <Pressable
             role="button"
             className="flex-1 items-center justify-center rounded-card bg-destructiveFill active:opacity-80"
@@ -43,21 +57,11 @@ export function SwipeToDelete({ itemKey, onDelete, children }: SwipeToDeleteProp
               Delete
             </AppText>
           </Pressable>
-        )}
-      </View>
-    );
-  }
-
-  return (
-    <Swipeable
-      ref={swipeableRef}
-      containerStyle={CONTAINER_STYLE}
-      overshootRight={false}
-      renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={() => setRevealedKey(itemKey)}
-      onSwipeableClose={() => setRevealedKey(null)}
-    >
-      {children}
-    </Swipeable>
+        </View>
+      )}
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <Animated.View style={offsetStyle}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
   );
 }

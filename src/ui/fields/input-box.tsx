@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '../theme/theme-root';
+import { TEXT_SIZES } from '../theme/tokens';
 
 interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;
@@ -42,7 +43,9 @@ export function InputBox({
         spellCheck={false}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.brand}
-        className={`min-h-target min-w-0 flex-1 p-0 text-text outline-none ${isFigure ? 'font-mono text-field' : 'font-regular text-body'}`}
+        className={`min-h-target min-w-0 flex-1 p-0 text-text outline-none ${isFigure ? 'font-figure' : 'font-regular'}`}
+        // The size classes also set lineHeight, which moves the text of an iOS input off center.
+        style={{ fontSize: TEXT_SIZES[isFigure ? 'field' : 'body'].fontSize }}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

@@ -2,8 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, useEffect, useRef } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { SPACING } from '../theme/tokens';
 import { KEYBOARD_SCROLL_PROPS } from './keyboard-scroll-props';
+import { SPACING } from '../theme/tokens';
 
 const CONTENT_STYLE: ViewStyle = {
   paddingHorizontal: SPACING.margin,

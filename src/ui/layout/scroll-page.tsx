@@ -9,8 +9,8 @@ import {
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { SPACING } from '../theme/tokens';
 import { KEYBOARD_SCROLL_PROPS } from './keyboard-scroll-props';
+import { SPACING } from '../theme/tokens';
 
 export type PageScrollRef = RefObject<KeyboardAwareScrollViewRef | null>;
 

@@ -14,7 +14,7 @@ export function Figure({ text, caption, isMain = false }: FigureProps): ReactEle
   return (
     <View accessible className="max-w-full flex-row flex-wrap items-baseline gap-x-1.5">
       <AppText variant={isMain ? 'mainFigure' : 'figure'}>{text}</AppText>
-      <Caption>{caption}</Caption>
+      <Caption className="max-w-full">{caption}</Caption>
     </View>
   );
 }

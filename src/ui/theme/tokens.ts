@@ -5,7 +5,8 @@ export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   strong: 'Inter_600SemiBold',
   heavy: 'Inter_800ExtraBold',
-  mono: 'IBMPlexMono_600SemiBold',
+  // Not "mono": on phones, NativeWind's preset overrides that name with a system font.
+  figure: 'IBMPlexMono_600SemiBold',
 };
 
 export const TEXT_SIZES = {

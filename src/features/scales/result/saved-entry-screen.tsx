@@ -9,10 +9,10 @@ import { Button } from '@/ui/controls/button';
 import { StackScreen } from '@/ui/layout/screen';
 import { ScrollPage } from '@/ui/layout/scroll-page';
 
+import { ScaleResultView } from './scale-result-view';
 import { DeleteEntryDialog } from '../../history/delete-entry-dialog';
 import { UnreadableHistoryBanner } from '../../history/unreadable-history-banner';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
-import { ScaleResultView } from './scale-result-view';
 
 export function SavedEntryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
