@@ -1,3 +1,4 @@
+import { convertRate, type Rate, type RateUnit } from './rate';
 import {
   createInvalidField,
   parseBoundedInput,
@@ -6,7 +7,6 @@ import {
 } from '../numbers/decimal-input';
 import { formatTrimmed } from '../numbers/number-format';
 import { formatRange, isInRange, type Range } from '../numbers/range';
-import { convertRate, type Rate, type RateUnit } from './rate';
 
 /** The text as typed, with the unit that was on screen at the time. */
 export interface RateField {

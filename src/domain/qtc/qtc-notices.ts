@@ -1,10 +1,10 @@
 import { QTC_STATUSES, RELIABLE_RATE_RANGE_BPM, SHORT_UP_TO_MS } from '@/content/qtc';
 
 import type { Notice } from '../notice';
-import { isInRange } from '../numbers/range';
 import type { EcgReading } from './qtc-formulas';
 import type { QtcRow } from './qtc-row';
 import { convertRate } from './rate';
+import { isInRange } from '../numbers/range';
 
 const QT_NOT_SHORTER_NOTICE: Notice = {
   tone: 'warning',
