@@ -1,25 +1,30 @@
 import { test } from './support/fixtures';
+import { emulateDoubleTextSize, growViewportToContent } from './support/layout';
 import { COLOR_SCHEMES, PHONES } from './support/phones';
 import { enterScreenState, SCREEN_STATES } from './support/screen-states';
-import { growViewportToContent } from './support/layout';
 
-test.use({ reducedMotion: 'reduce' });
+const VARIANTS = [
+  ...PHONES.flatMap((phone) =>
+    COLOR_SCHEMES.map((colorScheme) => ({ ...phone, colorScheme, isTextDoubled: false })),
+  ),
+  { ...PHONES[1], colorScheme: 'light', isTextDoubled: true },
+];
 
-for (const { viewport, insets } of PHONES) {
-  for (const colorScheme of COLOR_SCHEMES) {
-    test.describe(`${viewport.width} ${colorScheme}`, () => {
-      test.use({ viewport, colorScheme });
-      const outputDirectory = `screenshots/${viewport.width}-${colorScheme}`;
+for (const { viewport, insets, colorScheme, isTextDoubled } of VARIANTS) {
+  const variantName = `${viewport.width}-${isTextDoubled ? 'large-text' : colorScheme}`;
 
-      for (const state of SCREEN_STATES) {
-        test(state.name, async ({ app, page }) => {
-          await app.setSafeAreaInsets(insets);
-          await enterScreenState(app, state);
-          await page.screenshot({ path: `${outputDirectory}/${state.name}.png` });
-          await growViewportToContent(page);
-          await page.screenshot({ path: `${outputDirectory}/full-length/${state.name}.png` });
-        });
-      }
-    });
-  }
+  test.describe(variantName, () => {
+    test.use({ viewport, colorScheme, reducedMotion: 'reduce' });
+
+    for (const state of SCREEN_STATES) {
+      test(state.name, async ({ app, page }) => {
+        await app.setSafeAreaInsets(insets);
+        await enterScreenState(app, state);
+        if (isTextDoubled) await emulateDoubleTextSize(page);
+        await page.screenshot({ path: `screenshots/${variantName}/${state.name}.png` });
+        await growViewportToContent(page);
+        await page.screenshot({ path: `screenshots/${variantName}/full-length/${state.name}.png` });
+      });
+    }
+  });
 }

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { ACCEPTED_SETTINGS } from '../../test/fixtures/settings';
+import { ACCEPTED_SETTINGS } from '@test/fixtures/settings';
 
 /** Operates the web export by role and accessible name. */
 export class AppDriver {

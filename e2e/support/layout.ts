@@ -25,6 +25,7 @@ export async function emulateDoubleTextSize(page: Page) {
     const multiplier = multipliers[name] ?? 2;
     return `.text-${name} { font-size: ${fontSize * multiplier}px; line-height: ${lineHeight * multiplier}px }`;
   });
+  rules.push(`input { font-size: ${TEXT_SIZES.field.fontSize * 2}px !important }`);
   await page.addStyleTag({ content: rules.join('\n') });
 }
 

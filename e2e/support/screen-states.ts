@@ -1,9 +1,6 @@
-import {
-  createLongHistory,
-  createScaleEntryFixture,
-  SAMPLE_HISTORY,
-} from '../../test/fixtures/scale-entries';
-import { ACCEPTED_SETTINGS } from '../../test/fixtures/settings';
+import { createLongHistory, createScaleEntryFixture, SAMPLE_HISTORY } from '@test/fixtures/scale-entries';
+import { ACCEPTED_SETTINGS } from '@test/fixtures/settings';
+
 import type { AppDriver } from './app-driver';
 
 interface ScreenState {
