@@ -5,8 +5,8 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
-/** These packages resolve to ES modules under the react-native export condition. */
-const ES_MODULE_PACKAGES = ['react-redux', '@reduxjs/toolkit', 'immer', '@shopify/flash-list'];
+/** These packages resolve to ES modules or JSX under the phone presets. */
+const UNTRANSPILED_PACKAGES = ['react-redux', '@reduxjs/toolkit', 'immer', 'nativewind'];
 
 function createNodeProject(displayName, testMatch) {
   return { displayName, testMatch, moduleNameMapper, testEnvironment: 'node' };
@@ -21,7 +21,7 @@ function createScreenProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/screen-setup.ts'],
     moduleNameMapper,
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
     ),
   };
 }

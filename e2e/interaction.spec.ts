@@ -70,12 +70,14 @@ test('dragging the picker down closes it', async ({ app, page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a swiped row does not stay open when it is recycled for another entry', async ({ app }) => {
-  await app.open('/scales/PHQ9/trends', { scaleEntries: createLongHistory(60, 2) });
-  await app.swipe(app.getButton(/^Total.*P1/).first(), { x: -120, y: 0 });
-  await app.getButton('Delete').waitFor();
-  await app.selectOption('P0');
-  await expect(app.getButton('Delete')).toHaveCount(0);
+test('a list of 5,000 entries stays virtualized under an opened entry', async ({ app, page }) => {
+  await app.open('/scales/PHQ9/trends', { scaleEntries: createLongHistory(5000, 200) });
+  await app
+    .getButton(/^Total/)
+    .first()
+    .click();
+  await app.getButton('Delete this score').waitFor();
+  expect(await page.locator('[aria-label^="Total "]').count()).toBeLessThan(100);
 });
 
 for (const path of ['/_sitemap', '/+not-found']) {

@@ -11,15 +11,6 @@ jest.mock('react-native-keyboard-controller', () => ({
   FocusedInputEvents: { addListener: jest.fn(() => ({ remove: jest.fn() })) },
 }));
 
-// The measurements from FlashList's jestSetup.js, whose other mock refers to an export that 2.0.2 lacks.
-// Without them every row is 0 high, and a list renders all of its items.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}));
-
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-haptics', () => ({

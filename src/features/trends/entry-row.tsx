@@ -38,7 +38,7 @@ export function EntryRow({ entry, onDelete }: EntryRowProps): ReactElement {
 
   return (
     <View className="pb-2.5">
-      <SwipeToDelete itemKey={entry.id} onDelete={() => onDelete(entry)}>
+      <SwipeToDelete onDelete={() => onDelete(entry)}>
         <Pressable
           role="button"
           aria-label={accessibleName}

@@ -25,6 +25,7 @@ interface TrendCardProps {
 export function TrendCard({ scale, trend, selectedSeries }: TrendCardProps): ReactElement {
   const colors = useThemeColors();
   const layers = assignSeriesLayers(trend.seriesList);
+  const backgroundLabelCount = trend.seriesList.length - layers.foreground.length;
   const change = selectedSeries && calculateSeriesChange(selectedSeries);
   const changeHint = selectedSeries
     ? 'Save another score with this label to see the change.'
@@ -37,8 +38,8 @@ export function TrendCard({ scale, trend, selectedSeries }: TrendCardProps): Rea
         {layers.foreground.map(({ series, lineStyle }) => (
           <LineLegendItem key={series.key} title={getSeriesTitle(series)} lineStyle={lineStyle} />
         ))}
-        {layers.background.length > 0 && (
-          <LineLegendItem title={`${layers.background.length} more`} lineStyle={BACKGROUND_LINE_STYLE} />
+        {backgroundLabelCount > 0 && (
+          <LineLegendItem title={`${backgroundLabelCount} more`} lineStyle={BACKGROUND_LINE_STYLE} />
         )}
         {trend.points.some(({ entry }) => entry.item9Positive) && (
           <LegendItem title={ITEM_9_FLAG}>

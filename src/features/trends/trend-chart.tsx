@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import type { Scale } from '@/content/scales';
-import type { Trend } from '@/domain/scales/trend-series';
+import type { Trend, TrendPoint } from '@/domain/scales/trend-series';
 import { Chart, ChartLine, type LineStyle } from '@/ui/charts/chart';
+import { downsampleLine, removeOverlappingPoints } from '@/ui/charts/downsampling';
 import {
   createCirclesPath,
   createDiamondsPath,
@@ -25,6 +26,8 @@ const POINT_INSET = 12;
 
 /** Above this count, full-size markers would hide each other. */
 const MAX_MARKER_COUNT = 20;
+/** Less than the height of one point of the total, so that downsampling never merges different totals. */
+const CELL_SIZE = 6;
 
 interface TrendChartProps {
   scale: Scale;
@@ -34,8 +37,9 @@ interface TrendChartProps {
 
 function SeriesLine({ points, lineStyle }: { points: Point[]; lineStyle: LineStyle }): ReactElement {
   const colors = useThemeColors();
-  if (points.length > MAX_MARKER_COUNT)
-    return <ChartLine path={createLinePath(points)} {...lineStyle} width={1.25} />;
+  if (points.length > MAX_MARKER_COUNT) {
+    return <ChartLine path={createLinePath(downsampleLine(points, CELL_SIZE))} {...lineStyle} width={1.25} />;
+  }
   return (
     <G>
       <ChartLine path={createLinePath(points)} {...lineStyle} />
@@ -49,42 +53,37 @@ function SeriesLine({ points, lineStyle }: { points: Point[]; lineStyle: LineSty
   );
 }
 
-/** A series with one point has no line to draw, so it gets a small ring. */
-function createBackgroundPath(points: Point[]): string {
-  return points.length === 1 ? createCirclesPath(points, 1.5) : createLinePath(points);
-}
-
 export function TrendChart({ scale, trend, layers }: TrendChartProps): ReactElement {
   const colors = useThemeColors();
   const width = useCardContentWidth();
   const plotRight = width - BAND_NAME_WIDTH;
   const scaleX = createTimeScale(trend.points, [PLOT.left + POINT_INSET, plotRight - POINT_INSET]);
   const scaleY = createLinearScale([-0.5, scale.maximumTotal + 0.5], [PLOT.bottom, PLOT.top]);
-  const flaggedPoints = projectPoints(
-    trend.points.filter(({ entry }) => entry.item9Positive),
-    scaleX,
-    scaleY,
-  );
-  const backgroundPath = layers.background
-    .map((series) => createBackgroundPath(projectPoints(series.points, scaleX, scaleY)))
+  const plotPoints = (points: TrendPoint[]): Point[] => projectPoints(points, scaleX, scaleY);
+
+  const backgroundPath = layers.backgroundLines
+    .map(({ points }) => createLinePath(plotPoints(points)))
     .join('');
+  const dotsPath = createDiamondsPath(
+    removeOverlappingPoints(plotPoints(layers.backgroundDots), CELL_SIZE),
+    1.5,
+  );
+  const flaggedPoints = plotPoints(trend.points.filter(({ entry }) => entry.item9Positive));
+  const flagsPath =
+    flaggedPoints.length > MAX_MARKER_COUNT
+      ? createDiamondsPath(removeOverlappingPoints(flaggedPoints, CELL_SIZE), 2.25)
+      : createDiamondsPath(flaggedPoints, 7);
 
   return (
     <Chart summary={summarizeTrend(scale, trend)} width={width} height={HEIGHT}>
       <SeverityBands scale={scale} scaleY={scaleY} left={PLOT.left} right={width} />
       <TimeAxis points={trend.points} left={PLOT.left} right={plotRight} y={PLOT.bottom + 14} />
+      <Path d={dotsPath} fill={colors[BACKGROUND_LINE_STYLE.color]} fillOpacity={0.5} />
       <ChartLine path={backgroundPath} {...BACKGROUND_LINE_STYLE} />
       {layers.foreground.map(({ series, lineStyle }) => (
-        <SeriesLine
-          key={series.key}
-          points={projectPoints(series.points, scaleX, scaleY)}
-          lineStyle={lineStyle}
-        />
+        <SeriesLine key={series.key} points={plotPoints(series.points)} lineStyle={lineStyle} />
       ))}
-      <Path
-        d={createDiamondsPath(flaggedPoints, flaggedPoints.length > MAX_MARKER_COUNT ? 2.5 : 7)}
-        fill={colors.destructive}
-      />
+      <Path d={flagsPath} fill={colors.destructive} />
     </Chart>
   );
 }

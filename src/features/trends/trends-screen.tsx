@@ -69,6 +69,7 @@ export function TrendsScreen({ scaleId: initialScaleId }: { scaleId: ScaleId }):
     <StackScreen title="Trends">
       <ListPage
         data={visibleTrend.points}
+        initialNumToRender={3}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <EntryRow entry={item.entry} onDelete={setEntryToDelete} />}
         ListHeaderComponent={header}

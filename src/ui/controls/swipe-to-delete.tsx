@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { type PropsWithChildren, type ReactElement, useLayoutEffect } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,21 +14,22 @@ const ACTIVATION_DISTANCE = 12;
 const TIMING = { duration: DURATIONS_MS.row };
 
 interface SwipeToDeleteProps extends PropsWithChildren {
-  /** Identifies the item, so that a row which the list recycles for another item is closed. */
-  itemKey: string;
   onDelete: () => void;
 }
 
-export function SwipeToDelete({ itemKey, onDelete, children }: SwipeToDeleteProps): ReactElement {
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemKey]);
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const [isRevealed, setIsRevealed] = useState(false);
   const offset = useSharedValue(0);
+  const startOffset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  useLayoutEffect(() => offset.set(0), [itemKey, offset]);
 
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsRevealed, true))
-    .onChange(({ changeX }) => offset.set(clamp(offset.get() + changeX, OPEN_OFFSET, 0)))
+    .onStart(() => {
+      startOffset.set(offset.get());
+      scheduleOnRN(setIsRevealed, true);
+    })
+    .onUpdate(({ translationX }) => offset.set(clamp(startOffset.get() + translationX, OPEN_OFFSET, 0)))
     .onEnd(() => {
       const isOpen = offset.get() < OPEN_OFFSET / 2;
       offset.set(withTiming(isOpen ? OPEN_OFFSET : 0, TIMING));

@@ -1,39 +1,42 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { FlatList, type FlatListProps, type ViewStyle } from 'react-native';
 
 import { KEYBOARD_SCROLL_PROPS } from './keyboard-scroll-props';
 import { SPACING } from '../theme/tokens';
 
 const CONTENT_STYLE: ViewStyle = {
+  width: '100%',
+  maxWidth: SPACING.maxContent,
+  alignSelf: 'center',
   paddingHorizontal: SPACING.margin,
   paddingBottom: SPACING.margin + SPACING.tabOverlap,
 };
 
-// When enabled, a filter change would scroll to keep a previously visible row in view.
-const MAINTAIN_POSITION = { disabled: true };
-
-interface ListPageProps<Item> extends FlashListProps<Item> {
+interface ListPageProps<Item> extends FlatListProps<Item> {
   /** The list scrolls to the top when this value changes. */
   scrollResetKey?: string;
 }
 
-/** The virtualized counterpart of ScrollPage. */
+/**
+ * The virtualized counterpart of ScrollPage.
+ * It does not use FlashList 2, which renders every item when its screen is covered in the preview.
+ */
 export function ListPage<Item>({ scrollResetKey, ...listProps }: ListPageProps<Item>): ReactElement {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <View className="w-full max-w-maxContent flex-1 self-center">
-      <FlashList
-        ref={listRef}
-        contentContainerStyle={CONTENT_STYLE}
-        {...KEYBOARD_SCROLL_PROPS}
-        maintainVisibleContentPosition={MAINTAIN_POSITION}
-        {...listProps}
-      />
-    </View>
+    <FlatList
+      ref={listRef}
+      tabIndex={0}
+      contentContainerStyle={CONTENT_STYLE}
+      windowSize={5}
+      // On Android, clipping can detach a focused field in the list header.
+      removeClippedSubviews={false}
+      {...KEYBOARD_SCROLL_PROPS}
+      {...listProps}
+    />
   );
 }

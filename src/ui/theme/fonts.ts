@@ -11,7 +11,7 @@ const FONT_ASSETS = {
   [FONT_FAMILIES.regular]: Inter_400Regular,
   [FONT_FAMILIES.strong]: Inter_600SemiBold,
   [FONT_FAMILIES.heavy]: Inter_800ExtraBold,
-  [FONT_FAMILIES.mono]: IBMPlexMono_600SemiBold,
+  [FONT_FAMILIES.figure]: IBMPlexMono_600SemiBold,
 };
 
 /** True after loading has succeeded or failed. After a failure, text uses the system font. */
