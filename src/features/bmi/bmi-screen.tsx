@@ -6,24 +6,21 @@ import { formatBmiExport } from '@/domain/bmi/bmi-export';
 import { parseBmiInput } from '@/domain/bmi/bmi-form';
 import { calculateBmiResult } from '@/domain/bmi/calculate-bmi';
 import { useAppSelector } from '@/store/hooks';
-import { TabScreen } from '@/ui/layout/screen';
 
 import { BmiFormCard } from './bmi-form-card';
 import { BmiCard, PendingResultCard, WeightChangeCard } from './bmi-result-cards';
-import { ClearFormButton } from '../forms/clear-form-button';
-import { StaleInputPrompt } from '../forms/stale-input-prompt';
+import { CalculatorScreen } from '../forms/calculator-screen';
 import { ExportButtons } from '../results/export-buttons';
 import { NoticeList } from '../results/notice-list';
 import { ReferenceSections } from '../results/reference-sections';
 
-export function BmiScreen(): ReactElement {
+function BmiCalculator(): ReactElement {
   const form = useAppSelector((state) => state.bmiForm);
   const { input, errors } = parseBmiInput(form);
   const result = calculateBmiResult(input);
 
   return (
-    <TabScreen title="BMI & weight" icon="weightScale" action={<ClearFormButton formId="bmi" />}>
-      <StaleInputPrompt formId="bmi" />
+    <>
       <BmiFormCard form={form} errors={errors} />
       {result?.bmi ? (
         <>
@@ -48,6 +45,14 @@ export function BmiScreen(): ReactElement {
       )}
       {result && <ExportButtons formatText={(timestampMs) => formatBmiExport(result, timestampMs)} />}
       <ReferenceSections references={BMI_REFERENCES} />
-    </TabScreen>
+    </>
+  );
+}
+
+export function BmiScreen(): ReactElement {
+  return (
+    <CalculatorScreen formId="bmi" title="BMI & weight" icon="weightScale">
+      <BmiCalculator />
+    </CalculatorScreen>
   );
 }

@@ -19,16 +19,15 @@ import { SegmentedControl } from '@/ui/controls/segmented-control';
 import { Banner } from '@/ui/feedback/banner';
 import { EmptyState } from '@/ui/feedback/empty-state';
 import { Card } from '@/ui/layout/card';
+import { DeferredMount } from '@/ui/layout/deferred-mount';
 import { ListCard } from '@/ui/layout/list-card';
 import { ButtonRow } from '@/ui/layout/list-row';
-import { TabScreen } from '@/ui/layout/screen';
 
 import { DoseRowCard } from './dose-row-card';
 import { openDrugPicker } from './open-drug-picker';
 import { OtherMethodSection } from './other-method-section';
 import { TotalCard } from './total-card';
-import { ClearFormButton } from '../forms/clear-form-button';
-import { StaleInputPrompt } from '../forms/stale-input-prompt';
+import { CalculatorScreen } from '../forms/calculator-screen';
 import { ExportButtons } from '../results/export-buttons';
 import { ReferenceSections } from '../results/reference-sections';
 
@@ -57,18 +56,21 @@ function Regimen({ methodId, rows }: EquivalenceFormValues): ReactElement {
       {result.total && (
         <ExportButtons formatText={(timestampMs) => formatEquivalenceExport(result, timestampMs)} />
       )}
-      {result.comparison && <OtherMethodSection comparison={result.comparison} />}
+      {result.comparison && (
+        <DeferredMount>
+          <OtherMethodSection comparison={result.comparison} />
+        </DeferredMount>
+      )}
     </>
   );
 }
 
-export function EquivalenceScreen(): ReactElement {
+function EquivalenceCalculator(): ReactElement {
   const dispatch = useAppDispatch();
   const { methodId, rows } = useAppSelector((state) => state.equivalenceForm);
 
   return (
-    <TabScreen title="Equivalence" icon="swap" action={<ClearFormButton formId="equivalence" />}>
-      <StaleInputPrompt formId="equivalence" />
+    <>
       <SegmentedControl
         accessibleName="Method"
         options={METHOD_OPTIONS}
@@ -97,6 +99,14 @@ export function EquivalenceScreen(): ReactElement {
         />
       </ListCard>
       <ReferenceSections references={EQUIVALENCE_REFERENCES} />
-    </TabScreen>
+    </>
+  );
+}
+
+export function EquivalenceScreen(): ReactElement {
+  return (
+    <CalculatorScreen formId="equivalence" title="Equivalence" icon="swap">
+      <EquivalenceCalculator />
+    </CalculatorScreen>
   );
 }

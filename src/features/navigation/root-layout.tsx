@@ -5,9 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect } from 'react';
 
 import { isDisclaimerAccepted } from '@/domain/settings';
-import { loadHistory } from '@/store/history/history-thunks';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { loadSettings } from '@/store/settings/settings-thunks';
+import { useAppSelector } from '@/store/hooks';
 import { useAreFontsSettled } from '@/ui/theme/fonts';
 import { useThemeColors, useThemeName } from '@/ui/theme/theme-root';
 import { UiProviders } from '@/ui/ui-providers';
@@ -48,14 +46,9 @@ function SplashScreenController(): null {
 }
 
 export function RootLayout(): ReactElement | null {
-  const dispatch = useAppDispatch();
   const areFontsSettled = useAreFontsSettled();
   const areSettingsLoaded = useAppSelector((state) => state.settings.isLoaded);
   useStaleInputTimeout();
-  useEffect(() => {
-    void dispatch(loadSettings());
-    void dispatch(loadHistory());
-  }, [dispatch]);
 
   if (!areFontsSettled || !areSettingsLoaded) return null;
   return (

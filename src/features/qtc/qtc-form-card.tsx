@@ -49,12 +49,13 @@ export function QtcFormCard({ form, errors }: QtcFormCardProps): ReactElement {
   const areNumbersEntered = form.qtText !== '' && form.rate.text !== '';
 
   function configureIntervalField(fieldName: keyof typeof INTERVAL_FIELDS): NumericFieldConfig {
+    const textKey = `${fieldName}Text` as const;
     return {
       ...INTERVAL_FIELDS[fieldName],
       unit: 'ms',
-      text: form[`${fieldName}Text`],
+      text: form[textKey],
       error: errors[fieldName],
-      onChangeText: (text) => dispatch(updateQtcForm({ [`${fieldName}Text`]: text })),
+      onChangeText: (text) => dispatch(updateQtcForm({ [textKey]: text })),
     };
   }
 

@@ -8,7 +8,6 @@ import { parseQtcInput } from '@/domain/qtc/qtc-form';
 import { useAppSelector } from '@/store/hooks';
 import { ListCard } from '@/ui/layout/list-card';
 import { ButtonRow } from '@/ui/layout/list-row';
-import { TabScreen } from '@/ui/layout/screen';
 
 import { QtcComparisonSection } from './qtc-comparison-section';
 import { QtcFormCard } from './qtc-form-card';
@@ -16,8 +15,7 @@ import { QtcFormulasCard } from './qtc-formulas-card';
 import { QtcResultCard } from './qtc-result-card';
 import { RateChartSection } from './rate-chart-section';
 import { WideQrsSection } from './wide-qrs-section';
-import { ClearFormButton } from '../forms/clear-form-button';
-import { StaleInputPrompt } from '../forms/stale-input-prompt';
+import { CalculatorScreen } from '../forms/calculator-screen';
 import { ExportButtons } from '../results/export-buttons';
 import { NoticeList } from '../results/notice-list';
 import { ReferenceSections } from '../results/reference-sections';
@@ -35,14 +33,13 @@ function QtcOutput({ result }: { result: QtcResult }): ReactElement {
   );
 }
 
-export function QtcScreen(): ReactElement {
+function QtcCalculator(): ReactElement {
   const form = useAppSelector((state) => state.qtcForm);
   const { input, errors } = parseQtcInput(form);
   const result = input && calculateQtc(input);
 
   return (
-    <TabScreen title="QTc" icon="ecg" action={<ClearFormButton formId="qtc" />}>
-      <StaleInputPrompt formId="qtc" />
+    <>
       <QtcFormCard form={form} errors={errors} />
       {result ? <QtcOutput result={result} /> : <QtcFormulasCard />}
       <ListCard>
@@ -54,6 +51,14 @@ export function QtcScreen(): ReactElement {
         />
       </ListCard>
       <ReferenceSections references={result?.references ?? QTC_REFERENCES} />
-    </TabScreen>
+    </>
+  );
+}
+
+export function QtcScreen(): ReactElement {
+  return (
+    <CalculatorScreen formId="qtc" title="QTc" icon="ecg">
+      <QtcCalculator />
+    </CalculatorScreen>
   );
 }

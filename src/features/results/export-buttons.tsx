@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { Keyboard, Share } from 'react-native';
+import { Keyboard, Share, View } from 'react-native';
 
 import { Button, ButtonGroup } from '@/ui/controls/button';
 import { useShowToast } from '@/ui/feedback/toast';
+import { DeferredMount } from '@/ui/layout/deferred-mount';
 
 interface ExportButtonsProps {
   /** Called on each press with the current time, so that the export has the day of the press. */
@@ -35,9 +36,13 @@ export function ExportButtons({ formatText }: ExportButtonsProps): ReactElement 
   }
 
   return (
-    <ButtonGroup>
-      <Button title="Copy" icon="copy" variant="secondary" onPress={copyText} />
-      <Button title="Share" icon="share" variant="secondary" onPress={shareText} />
-    </ButtonGroup>
+    <View className="min-h-control">
+      <DeferredMount>
+        <ButtonGroup>
+          <Button title="Copy" icon="copy" variant="secondary" onPress={copyText} />
+          <Button title="Share" icon="share" variant="secondary" onPress={shareText} />
+        </ButtonGroup>
+      </DeferredMount>
+    </View>
   );
 }

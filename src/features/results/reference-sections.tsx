@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Citation } from '@/content/citations';
 import type { References } from '@/content/references';
 import { AppText, Caption } from '@/ui/app-text';
+import { DeferredMount } from '@/ui/layout/deferred-mount';
 import { ListCard } from '@/ui/layout/list-card';
 import { Section } from '@/ui/layout/section';
 import { TextRow } from '@/ui/layout/text-row';
@@ -22,7 +23,7 @@ function CitationRow({ citation }: { citation: Citation }): ReactElement {
 export function ReferenceSections({ references }: { references: References }): ReactElement {
   const { limitations, citations, attribution } = references;
   return (
-    <>
+    <DeferredMount>
       <Section title="Limitations">
         <ListCard>
           {limitations.map((limitation) => (
@@ -43,6 +44,6 @@ export function ReferenceSections({ references }: { references: References }): R
         )}
         {attribution !== undefined && <Caption>{attribution}</Caption>}
       </Section>
-    </>
+    </DeferredMount>
   );
 }

@@ -3,7 +3,7 @@ import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600Sem
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 
 import { FONT_FAMILIES } from './tokens';
 
@@ -13,6 +13,11 @@ const FONT_ASSETS = {
   [FONT_FAMILIES.heavy]: Inter_800ExtraBold,
   [FONT_FAMILIES.figure]: IBMPlexMono_600SemiBold,
 };
+
+/** useAreFontsSettled reports the outcome of this load. */
+export function preloadFonts(): void {
+  loadAsync(FONT_ASSETS).catch(() => undefined);
+}
 
 /** True after loading has succeeded or failed. After a failure, text uses the system font. */
 export function useAreFontsSettled(): boolean {
