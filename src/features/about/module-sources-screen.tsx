@@ -18,7 +18,7 @@ export function ModuleSourcesScreen(): ReactElement {
   return (
     <StackScreen title={contentModule.name}>
       <ScrollPage>
-        <Card tabIndex={0}>
+        <Card>
           <ReviewStatus />
         </Card>
         <ReferenceSections references={contentModule.references} />

@@ -11,19 +11,19 @@ import { useShowToast } from '@/ui/feedback/toast';
 interface DeleteEntryDialogProps {
   entry: ScaleEntry;
   onClose: () => void;
-  onDeleted?: () => void;
+  onConfirm?: () => void;
 }
 
-export function DeleteEntryDialog({ entry, onClose, onDeleted }: DeleteEntryDialogProps): ReactElement {
+export function DeleteEntryDialog({ entry, onClose, onConfirm }: DeleteEntryDialogProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const labelSuffix = entry.label === null ? '' : ` (${entry.label})`;
 
   async function confirmDeletion(): Promise<void> {
     onClose();
+    onConfirm?.();
     if ((await dispatch(deleteEntry(entry.id))) === 'stored') {
       showToast({ message: 'Score deleted' });
-      onDeleted?.();
     } else {
       showToast({ message: 'History unavailable. The score was not deleted.', isError: true });
     }

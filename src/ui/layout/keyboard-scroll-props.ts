@@ -5,4 +5,6 @@ export const KEYBOARD_SCROLL_PROPS = {
   // react-native-web would also blur the field on the scroll that brings it into view.
   keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
   keyboardShouldPersistTaps: 'handled',
+  // A hardware keyboard can then scroll a page that has no controls.
+  tabIndex: 0,
 } satisfies ScrollViewProps;

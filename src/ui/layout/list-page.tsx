@@ -30,9 +30,8 @@ export function ListPage<Item>({ scrollResetKey, ...listProps }: ListPageProps<I
   return (
     <FlatList
       ref={listRef}
-      tabIndex={0}
       contentContainerStyle={CONTENT_STYLE}
-      windowSize={5}
+      windowSize={3}
       // On Android, clipping can detach a focused field in the list header.
       removeClippedSubviews={false}
       {...KEYBOARD_SCROLL_PROPS}

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { SCALES } from '@/content/scales';
@@ -20,7 +20,9 @@ export function SavedEntryScreen(): ReactElement {
   const isHistoryReady = useAppSelector((state) => state.history.status === 'ready');
   const [isConfirming, setIsConfirming] = useState(false);
 
-  if (!isHistoryReady) {
+  // After a deletion, the screen stays mounted without its entry until the transition ends.
+  const isClosing = !useIsFocused() && !entry;
+  if (!isHistoryReady || isClosing) {
     return (
       <StackScreen title="Saved score">
         <ScrollPage>
@@ -51,7 +53,7 @@ export function SavedEntryScreen(): ReactElement {
         <DeleteEntryDialog
           entry={entry}
           onClose={() => setIsConfirming(false)}
-          onDeleted={() => router.back()}
+          onConfirm={() => router.back()}
         />
       )}
     </StackScreen>
