@@ -1,19 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Settings } from '@/domain/settings';
 import { deleteAllEntries } from '@/store/history/history-thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { updateSettings } from '@/store/settings/settings-thunks';
-import { SegmentedControl } from '@/ui/controls/segmented-control';
 import { SwitchRow } from '@/ui/controls/switch-row';
 import { ConfirmDialog } from '@/ui/feedback/confirm-dialog';
 import { useShowToast } from '@/ui/feedback/toast';
-import { Columns } from '@/ui/layout/columns';
 import { ListCard } from '@/ui/layout/list-card';
-import { ButtonRow, ListRow } from '@/ui/layout/list-row';
+import { ButtonRow } from '@/ui/layout/list-row';
 
-import { UNIT_OPTIONS } from '../bmi/unit-options';
+import { DefaultUnitsRow } from './default-units-row';
 
 const DIALOG_TEXTS = {
   deleteAll: {
@@ -61,17 +58,10 @@ export function SettingsCard(): ReactElement {
   return (
     <>
       <ListCard>
-        <Columns>
-          <ListRow icon="weightScale" title="Default units" />
-          <View className="py-1.5">
-            <SegmentedControl
-              accessibleName="Default units"
-              options={UNIT_OPTIONS}
-              selectedValue={units}
-              onSelect={(selectedUnits) => changeSettings({ units: selectedUnits })}
-            />
-          </View>
-        </Columns>
+        <DefaultUnitsRow
+          units={units}
+          onSelect={(selectedUnits) => changeSettings({ units: selectedUnits })}
+        />
         <SwitchRow
           icon="lineChart"
           title="Score history"

@@ -56,7 +56,7 @@ export function DoseRowResult({ row, methodId }: { row: EquivalenceRow; methodId
             <View className="max-w-full">
               <ArithmeticLines lines={equivalent.arithmeticLines} color="text" />
             </View>
-            <View className="items-end">
+            <View className="grow items-end">
               <AppText variant="figure">{equivalent.text}</AppText>
               <AppText variant="small" color="textSecondary" className="-mt-1">
                 {METHODS[methodId].shortUnit}

@@ -9,6 +9,7 @@ import { setRowDrug } from '@/store/forms/equivalence-form-slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { AppText, Caption } from '@/ui/app-text';
 import { Sheet } from '@/ui/layout/sheet';
+import { useIsCompactLayout } from '@/ui/layout/use-layout';
 import { Chip } from '@/ui/results/chip';
 
 import { DrugSearchList } from './drug-search-list';
@@ -39,15 +40,16 @@ function HighlightedName({ name, queryText }: { name: string; queryText: string 
 }
 
 function DrugOption({ drug, methodId, queryText, onSelect }: DrugOptionProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   const availability = hasReference(drug, methodId) ? '' : `${NO_DATA} in this method`;
   const subtitle = [drug.aliases.join(', '), availability].filter(Boolean).join(' · ');
   return (
     <Pressable
       role="button"
-      className="min-h-14 flex-row items-center gap-2 border-b border-border py-2.5 active:opacity-60"
+      className={`min-h-14 justify-between gap-1 border-b border-border py-2.5 active:opacity-60 ${isCompact ? 'items-start' : 'flex-row items-center'}`}
       onPress={() => onSelect(drug)}
     >
-      <View className="flex-1">
+      <View className="max-w-full shrink">
         <HighlightedName name={drug.displayName} queryText={queryText} />
         {subtitle !== '' && <Caption>{subtitle}</Caption>}
       </View>

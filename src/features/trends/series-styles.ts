@@ -16,8 +16,11 @@ export const BACKGROUND_LINE_STYLE: LineStyle = { color: 'textSecondary', width:
 
 const SERIES_COLORS: ColorName[] = ['text', 'seriesBlue', 'seriesViolet', 'seriesTeal'];
 
+/** With more series than this, only the most recent label gets a colour. */
+const MAX_MULTICOLOR_SERIES_COUNT = 8;
+
 /** More background segments than this merge into a solid area. */
-const MAX_BACKGROUND_LINE_POINT_COUNT = 120;
+const MAX_BACKGROUND_LINE_POINT_COUNT = 100;
 
 export function getSeriesTitle(series: TrendSeries): string {
   return series.label ?? 'No label';
@@ -26,7 +29,10 @@ export function getSeriesTitle(series: TrendSeries): string {
 /** seriesList is ordered most recent first, and recent labels are drawn more prominently. */
 export function assignSeriesLayers(seriesList: TrendSeries[]): SeriesLayers {
   const layers: SeriesLayers = { foreground: [], backgroundLines: [], backgroundDots: [] };
-  const unusedColors = [...SERIES_COLORS];
+  const unusedColors = SERIES_COLORS.slice(
+    0,
+    seriesList.length > MAX_MULTICOLOR_SERIES_COUNT ? 1 : undefined,
+  );
   let linePointCount = 0;
 
   for (const series of seriesList) {

@@ -38,7 +38,7 @@ interface TrendChartProps {
 function SeriesLine({ points, lineStyle }: { points: Point[]; lineStyle: LineStyle }): ReactElement {
   const colors = useThemeColors();
   if (points.length > MAX_MARKER_COUNT) {
-    return <ChartLine path={createLinePath(downsampleLine(points, CELL_SIZE))} {...lineStyle} width={1.25} />;
+    return <ChartLine path={createLinePath(downsampleLine(points, CELL_SIZE))} {...lineStyle} width={1.75} />;
   }
   return (
     <G>
@@ -71,14 +71,14 @@ export function TrendChart({ scale, trend, layers }: TrendChartProps): ReactElem
   const flaggedPoints = plotPoints(trend.points.filter(({ entry }) => entry.item9Positive));
   const flagsPath =
     flaggedPoints.length > MAX_MARKER_COUNT
-      ? createDiamondsPath(removeOverlappingPoints(flaggedPoints, CELL_SIZE), 2.25)
+      ? createDiamondsPath(removeOverlappingPoints(flaggedPoints, CELL_SIZE), 2)
       : createDiamondsPath(flaggedPoints, 7);
 
   return (
     <Chart summary={summarizeTrend(scale, trend)} width={width} height={HEIGHT}>
       <SeverityBands scale={scale} scaleY={scaleY} left={PLOT.left} right={width} />
       <TimeAxis points={trend.points} left={PLOT.left} right={plotRight} y={PLOT.bottom + 14} />
-      <Path d={dotsPath} fill={colors[BACKGROUND_LINE_STYLE.color]} fillOpacity={0.5} />
+      <Path d={dotsPath} fill={colors[BACKGROUND_LINE_STYLE.color]} fillOpacity={0.3} />
       <ChartLine path={backgroundPath} {...BACKGROUND_LINE_STYLE} />
       {layers.foreground.map(({ series, lineStyle }) => (
         <SeriesLine key={series.key} points={plotPoints(series.points)} lineStyle={lineStyle} />

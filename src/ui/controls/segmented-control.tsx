@@ -24,7 +24,9 @@ export function SegmentedControl<Value>({
             className="min-h-target flex-1 p-1 active:opacity-70"
             onPress={() => onSelect(value)}
           >
-            <View className={`grow justify-center rounded-tile ${isChecked ? 'bg-brand' : 'bg-cardInset'}`}>
+            <View
+              className={`grow justify-center rounded-tile py-1 ${isChecked ? 'bg-brand' : 'bg-cardInset'}`}
+            >
               <AppText
                 variant="detailStrong"
                 color={isChecked ? 'onBrand' : 'textSecondary'}

@@ -16,7 +16,7 @@ export function TextButton({ title, onPress, icon, isSmall = false }: TextButton
   return (
     <Pressable
       role="button"
-      className="min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1 active:opacity-60"
+      className="min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1 py-2 active:opacity-60"
       onPress={onPress}
     >
       {icon && <Icon name={icon} color="brand" size={16} />}
