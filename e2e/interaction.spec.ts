@@ -1,5 +1,6 @@
 import { createLongHistory } from '@test/fixtures/scale-entries';
 
+import appConfig from '../app.json';
 import { expect, test } from './support/fixtures';
 import { PHONES } from './support/phones';
 
@@ -18,6 +19,11 @@ test('a saved score persists across a reload', async ({ app, page }) => {
   await app.getText('Saved').waitFor();
   await page.goto('/');
   await expect(app.getText(/^Latest · .* · <b>A12<\/b>$/)).toBeVisible();
+});
+
+test('About shows the version from app.json', async ({ app }) => {
+  await app.open('/about');
+  await expect(app.getText(`Version ${appConfig.expo.version}`)).toBeVisible();
 });
 
 test('Copy writes the result to the clipboard', async ({ app, context, page }) => {

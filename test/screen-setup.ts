@@ -12,6 +12,7 @@ jest.mock('react-native-keyboard-controller', () => ({
 }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

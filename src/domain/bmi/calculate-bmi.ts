@@ -60,7 +60,7 @@ function listArithmeticLines(height: Height, weight: Weight, bmiText: string): s
   ];
 }
 
-export function calculateBmi(height: Height, weight: Weight): Bmi {
+function calculateBmi(height: Height, weight: Weight): Bmi {
   const value = roundToTenth(calculateUnroundedBmi(height, weight));
   const text = formatFixed(value, 1);
   return {

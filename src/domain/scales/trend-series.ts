@@ -21,7 +21,7 @@ export interface Trend {
   seriesList: TrendSeries[];
 }
 
-export const UNLABELLED_SERIES_KEY = '';
+const UNLABELLED_SERIES_KEY = '';
 
 /** Labels that differ only in letter case or surrounding spaces belong to one series. */
 export function getSeriesKey(label: string | null): string {

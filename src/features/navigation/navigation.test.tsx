@@ -1,10 +1,32 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { ACCEPTED_SETTINGS } from '@test/fixtures/settings';
 import { InMemoryStorage } from '@test/in-memory-storage';
 import { advanceTime, createStorage, renderApp } from '@test/render-app';
 import { enterQtc, fillFields, getField, pressButton, selectTab } from '@test/screen-actions';
+
+describe('launch', () => {
+  it.each([
+    ['the notice', new InMemoryStorage()],
+    ['Scales', createStorage()],
+  ])('hides the splash screen when it opens %s', async (_screenName, storage) => {
+    await renderApp('/', storage);
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+
+  it('keeps the splash screen while the settings load', async () => {
+    await renderApp('/', { get: () => new Promise(() => {}) });
+    expect(hideSplashScreen).not.toHaveBeenCalled();
+  });
+
+  it('leaves no screen behind Scales for the Android Back button', async () => {
+    await renderApp('/', new InMemoryStorage());
+    await pressButton('I understand');
+    expect(router.canGoBack()).toBe(false);
+  });
+});
 
 describe('first-launch notice', () => {
   it('acceptance check 1: leads to two cards without history', async () => {
@@ -40,6 +62,12 @@ describe('first-launch notice', () => {
       expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'I understand' })]);
     },
   );
+
+  it('leads to Scales after a launch by deep link', async () => {
+    await renderApp('/qtc', new InMemoryStorage());
+    await pressButton('I understand');
+    expect(screen).toHavePathname('/scales');
+  });
 
   it('is not bypassed by a link while it is open', async () => {
     await renderApp('/', new InMemoryStorage());
