@@ -66,7 +66,7 @@ describe('first-launch notice', () => {
   it('leads to Scales after a launch by deep link', async () => {
     await renderApp('/qtc', new InMemoryStorage());
     await pressButton('I understand');
-    expect(screen).toHavePathname('/scales');
+    expect(screen).toHavePathname('/');
   });
 
   it('is not bypassed by a link while it is open', async () => {

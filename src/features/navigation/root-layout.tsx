@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -19,6 +19,7 @@ function RootStack(): ReactElement {
   useEffect(() => {
     void setBackgroundColorAsync(background);
   }, [background]);
+  useEffect(() => hideSplashScreen(), []);
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
@@ -36,15 +37,6 @@ function RootStack(): ReactElement {
   );
 }
 
-/** Keeps the splash screen up until the redirect from "/" has reached a screen with content. */
-function SplashScreenController(): null {
-  const hasContent = usePathname() !== '/';
-  useEffect(() => {
-    if (hasContent) hideSplashScreen();
-  }, [hasContent]);
-  return null;
-}
-
 export function RootLayout(): ReactElement | null {
   const areFontsSettled = useAreFontsSettled();
   const areSettingsLoaded = useAppSelector((state) => state.settings.isLoaded);
@@ -55,7 +47,6 @@ export function RootLayout(): ReactElement | null {
     <UiProviders>
       <StatusBar style="auto" />
       <RootStack />
-      <SplashScreenController />
     </UiProviders>
   );
 }

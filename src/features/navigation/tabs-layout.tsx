@@ -18,10 +18,11 @@ function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <TabBar>
-      {Object.entries(TABS).map(([routeName, tab]) => (
+      {Object.values(TABS).map(({ routeName, title, icon }) => (
         <TabBarItem
           key={routeName}
-          {...tab}
+          title={title}
+          icon={icon}
           isSelected={routeName === selectedRoute?.name}
           onPress={() => selectTab(routeName)}
         />
@@ -34,7 +35,7 @@ export function TabsLayout(): ReactElement {
   return (
     <>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <AppTabBar {...props} />}>
-        {Object.keys(TABS).map((routeName) => (
+        {Object.values(TABS).map(({ routeName }) => (
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
       </Tabs>

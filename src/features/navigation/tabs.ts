@@ -1,10 +1,10 @@
 import type { IconName } from '@/ui/icon-paths';
 
-/** Keyed by route name, in display order. */
+/** In display order. Scales is a route group, so that it serves "/" and a launch needs no redirect. */
 export const TABS = {
-  scales: { title: 'Scales', icon: 'checklist' },
-  qtc: { title: 'QTc', icon: 'ecg' },
-  equivalence: { title: 'Equivalence', icon: 'swap' },
-  bmi: { title: 'BMI', icon: 'weightScale' },
-  about: { title: 'About', icon: 'info' },
-} satisfies Record<string, { title: string; icon: IconName }>;
+  scales: { routeName: '(home)', title: 'Scales', icon: 'checklist' },
+  qtc: { routeName: 'qtc', title: 'QTc', icon: 'ecg' },
+  equivalence: { routeName: 'equivalence', title: 'Equivalence', icon: 'swap' },
+  bmi: { routeName: 'bmi', title: 'BMI', icon: 'weightScale' },
+  about: { routeName: 'about', title: 'About', icon: 'info' },
+} satisfies Record<string, { routeName: string; title: string; icon: IconName }>;

@@ -1,0 +1,1 @@
+export { ScalesHomeScreen as default } from '@/features/scales/home/scales-home-screen';
