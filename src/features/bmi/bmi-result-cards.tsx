@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BMI_CATEGORIES, SIGNIFICANT_GAIN_FLAG } from '@/content/bmi';
+import { BMI_CATEGORIES, BMI_FORMULA, SIGNIFICANT_GAIN_FLAG, WEIGHT_CHANGE_FORMULA } from '@/content/bmi';
 import { summarizeBmi, summarizeWeightChange } from '@/domain/bmi/bmi-export';
 import type { Bmi } from '@/domain/bmi/calculate-bmi';
 import type { WeightChange } from '@/domain/bmi/weight-change';
@@ -31,48 +31,37 @@ function CardHeading({ title, children }: PropsWithChildren<{ title: string }>):
   );
 }
 
-/** Shown in place of a result while its input is incomplete or invalid. */
-export function PendingResultCard({
-  title,
-  formula,
-  hint,
-}: Record<'title' | 'formula' | 'hint', string>): ReactElement {
-  return (
-    <Card className="gap-1">
-      <CardHeading title={title} />
-      <ArithmeticLines lines={[formula]} color="text" />
-      <Caption>{hint}</Caption>
-    </Card>
-  );
-}
+// Without a result, each card shows its formula, so a keystroke updates views and creates few.
 
-export function BmiCard({ bmi }: { bmi: Bmi }): ReactElement {
-  useAnnouncement(summarizeBmi(bmi));
-  const tone = getSeverityTone(bmi.category.severity);
+export function BmiCard({ bmi }: { bmi: Bmi | null }): ReactElement {
+  useAnnouncement(bmi && summarizeBmi(bmi));
+  const tone = getSeverityTone(bmi && bmi.category.severity);
   return (
-    <Card accentTone={tone} className="gap-0.5">
+    <Card accentTone={bmi ? tone : undefined} className="gap-0.5">
       <CardHeading title="Body mass index">
-        <Chip title={bmi.category.name} tone={tone} />
+        {bmi && <Chip title={bmi.category.name} tone={tone} />}
       </CardHeading>
-      <Figure text={bmi.text} caption="kg/m²" isMain />
-      <BandScale segments={CATEGORY_SEGMENTS} end={SCALE_END} value={bmi.value} />
-      <ArithmeticLines lines={bmi.arithmeticLines} color="text" />
-      <Caption>WHO categories for adults, outside pregnancy.</Caption>
+      <Figure text={bmi?.text} caption="kg/m²" isMain />
+      <BandScale segments={CATEGORY_SEGMENTS} end={SCALE_END} value={bmi && bmi.value} />
+      <ArithmeticLines lines={bmi?.arithmeticLines ?? [BMI_FORMULA]} color="text" />
+      <Caption>
+        {bmi ? 'WHO categories for adults, outside pregnancy.' : 'Enter the height and the weight.'}
+      </Caption>
     </Card>
   );
 }
 
-export function WeightChangeCard({ change }: { change: WeightChange }): ReactElement {
-  useAnnouncement(summarizeWeightChange(change));
+export function WeightChangeCard({ change }: { change: WeightChange | null }): ReactElement {
+  useAnnouncement(change && summarizeWeightChange(change));
   return (
-    <Card accentTone={change.isSignificantGain ? 'severity2' : undefined} className="gap-0.5">
+    <Card accentTone={change?.isSignificantGain ? 'severity2' : undefined} className="gap-0.5">
       <CardHeading title="Weight change">
-        {change.isSignificantGain && <Chip title={SIGNIFICANT_GAIN_FLAG} tone="severity2" />}
+        {change?.isSignificantGain && <Chip title={SIGNIFICANT_GAIN_FLAG} tone="severity2" />}
       </CardHeading>
-      <Figure text={change.percentText} caption={change.differenceText} isMain />
-      <ArithmeticLines lines={change.arithmeticLines} color="text" />
-      <Caption className="mt-1">{change.threshold.summary}</Caption>
-      <Caption>{change.threshold.arithmetic}</Caption>
+      <Figure text={change?.percentText} caption={change?.differenceText ?? '%'} isMain />
+      <ArithmeticLines lines={change?.arithmeticLines ?? [WEIGHT_CHANGE_FORMULA]} color="text" />
+      <Caption>{change?.threshold.summary ?? 'Enter the weight and a baseline weight.'}</Caption>
+      {change && <Caption>{change.threshold.arithmetic}</Caption>}
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { BMI_FORMULA, WEIGHT_CHANGE_FORMULA } from '@/content/bmi';
 import { BMI_REFERENCES } from '@/content/references';
 import { formatBmiExport } from '@/domain/bmi/bmi-export';
 import { parseBmiInput } from '@/domain/bmi/bmi-form';
@@ -8,7 +7,7 @@ import { calculateBmiResult } from '@/domain/bmi/calculate-bmi';
 import { useAppSelector } from '@/store/hooks';
 
 import { BmiFormCard } from './bmi-form-card';
-import { BmiCard, PendingResultCard, WeightChangeCard } from './bmi-result-cards';
+import { BmiCard, WeightChangeCard } from './bmi-result-cards';
 import { CalculatorScreen } from '../forms/calculator-screen';
 import { ExportButtons } from '../results/export-buttons';
 import { NoticeList } from '../results/notice-list';
@@ -22,27 +21,9 @@ function BmiCalculator(): ReactElement {
   return (
     <>
       <BmiFormCard form={form} errors={errors} />
-      {result?.bmi ? (
-        <>
-          <BmiCard bmi={result.bmi} />
-          <NoticeList notices={result.bmi.notices} />
-        </>
-      ) : (
-        <PendingResultCard
-          title="Body mass index"
-          formula={BMI_FORMULA}
-          hint="Enter the height and the weight."
-        />
-      )}
-      {result?.weightChange ? (
-        <WeightChangeCard change={result.weightChange} />
-      ) : (
-        <PendingResultCard
-          title="Weight change"
-          formula={WEIGHT_CHANGE_FORMULA}
-          hint="Enter the weight and a baseline weight."
-        />
-      )}
+      <BmiCard bmi={result && result.bmi} />
+      {result?.bmi && <NoticeList notices={result.bmi.notices} />}
+      <WeightChangeCard change={result && result.weightChange} />
       {result && <ExportButtons formatText={(timestampMs) => formatBmiExport(result, timestampMs)} />}
       <ReferenceSections references={BMI_REFERENCES} />
     </>

@@ -48,7 +48,8 @@ export function DrugSearchList({ renderDrug, autoFocus }: DrugSearchListProps): 
       <ListPage
         data={drugs}
         scrollResetKey={`${routeFilter} ${queryText}`}
-        keyExtractor={(drug) => drug.genericName}
+        // Rows have no state, and index keys let a keystroke reuse their views.
+        keyExtractor={(_drug, rowIndex) => String(rowIndex)}
         renderItem={({ item: drug }) => renderDrug(drug, queryText)}
         ListEmptyComponent={
           <EmptyState

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { AppText, Caption } from '@/ui/app-text';
 import { useIsCompactLayout } from '@/ui/layout/use-layout';
 import { ArithmeticLines } from '@/ui/results/arithmetic-lines';
+import { FigureText } from '@/ui/results/figure';
 
 interface FormulaRowProps {
   name: string;
-  valueText: string;
+  valueText: string | undefined;
   notation?: string;
   arithmeticLines: string[];
   /** Null keeps the chip's column, so that the values of neighbouring rows stay aligned. */
@@ -28,7 +29,7 @@ export function FormulaRow({
         <AppText variant="bodyStrong" className={isCompact ? 'w-full' : 'grow'}>
           {name}
         </AppText>
-        <AppText variant="figure">{valueText}</AppText>
+        <FigureText text={valueText} />
         {chip !== undefined && <View className="min-w-[96px] items-end">{chip}</View>}
       </View>
       {notation !== undefined && <Caption color="text">{notation}</Caption>}

@@ -11,7 +11,6 @@ import { ButtonRow } from '@/ui/layout/list-row';
 
 import { QtcComparisonSection } from './qtc-comparison-section';
 import { QtcFormCard } from './qtc-form-card';
-import { QtcFormulasCard } from './qtc-formulas-card';
 import { QtcResultCard } from './qtc-result-card';
 import { RateChartSection } from './rate-chart-section';
 import { WideQrsSection } from './wide-qrs-section';
@@ -20,10 +19,9 @@ import { ExportButtons } from '../results/export-buttons';
 import { NoticeList } from '../results/notice-list';
 import { ReferenceSections } from '../results/reference-sections';
 
-function QtcOutput({ result }: { result: QtcResult }): ReactElement {
+function QtcResultDetails({ result }: { result: QtcResult }): ReactElement {
   return (
     <>
-      <QtcResultCard result={result} />
       <NoticeList notices={result.notices} />
       {result.wideQrsEstimates && <WideQrsSection estimates={result.wideQrsEstimates} />}
       {result.comparison && <QtcComparisonSection comparison={result.comparison} />}
@@ -41,7 +39,8 @@ function QtcCalculator(): ReactElement {
   return (
     <>
       <QtcFormCard form={form} errors={errors} />
-      {result ? <QtcOutput result={result} /> : <QtcFormulasCard />}
+      <QtcResultCard result={result} />
+      {result && <QtcResultDetails result={result} />}
       <ListCard>
         <ButtonRow
           icon="ruler"

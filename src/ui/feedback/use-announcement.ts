@@ -11,8 +11,9 @@ function announceMessage(message: string): void {
 }
 
 /** Sends message to the screen reader on mount and on each change. Live regions would cover Android only. */
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | null): void {
   useEffect(() => {
+    if (message === null) return;
     const timer = setTimeout(() => announceMessage(message), ANNOUNCEMENT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [message]);

@@ -1,4 +1,4 @@
-import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './card';
@@ -11,12 +11,14 @@ export function Divider(): ReactElement {
 export function ListCard({ children }: PropsWithChildren): ReactElement {
   return (
     <Card hasPaddedRows>
-      {Children.toArray(children).map((child, childIndex) => (
-        <Fragment key={childIndex}>
-          {childIndex > 0 && <Divider />}
-          {child}
-        </Fragment>
-      ))}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, childIndex) => (
+          <Fragment key={child.key}>
+            {childIndex > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
     </Card>
   );
 }

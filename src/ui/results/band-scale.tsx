@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Rect } from 'react-native-svg';
+import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { ChartText } from '../charts/chart-text';
 import { createLinearScale } from '../charts/geometry';
@@ -24,7 +24,8 @@ interface BandScaleProps {
   /** Ascending. Each segment ends where the next one starts. */
   segments: BandSegment[];
   end: number;
-  value: number;
+  /** Null hides the marker. */
+  value: number | null;
 }
 
 /** Hidden from screen readers, because the value and its band are stated in text beside it. */
@@ -32,37 +33,38 @@ export function BandScale({ segments, end, value }: BandScaleProps): ReactElemen
   const colors = useThemeColors();
   const width = useCardContentWidth();
   const scaleX = createLinearScale([segments[0]?.start ?? 0, end], [0, width]);
-  const activeIndex = Math.max(
-    0,
-    segments.findLastIndex(({ start }) => value >= start),
-  );
-  const markerX = Math.min(Math.max(scaleX(value), MARKER_INSET), width - MARKER_INSET);
+  const markerX =
+    value === null ? null : Math.min(Math.max(scaleX(value), MARKER_INSET), width - MARKER_INSET);
+  const activeIndex = segments.findLastIndex(({ start }) => markerX !== null && markerX >= scaleX(start));
 
   return (
     <View aria-hidden>
       <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
         {segments.map(({ start, tone }, segmentIndex) => (
-          <G key={start}>
-            <Rect
-              x={scaleX(start) + SEGMENT_GAP / 2}
-              y={BAR_CENTER_Y - BAR_HEIGHT / 2}
-              width={scaleX(segments[segmentIndex + 1]?.start ?? end) - scaleX(start) - SEGMENT_GAP}
-              height={BAR_HEIGHT}
-              rx={BAR_HEIGHT / 2}
-              fill={colors[`${tone}Stroke`]}
-              opacity={segmentIndex === activeIndex ? 1 : 0.33}
-            />
-            {segmentIndex > 0 && <ChartText x={scaleX(start)} y={HEIGHT - 8} text={String(start)} />}
-          </G>
+          <Rect
+            key={start}
+            x={scaleX(start) + SEGMENT_GAP / 2}
+            y={BAR_CENTER_Y - BAR_HEIGHT / 2}
+            width={scaleX(segments[segmentIndex + 1]?.start ?? end) - scaleX(start) - SEGMENT_GAP}
+            height={BAR_HEIGHT}
+            rx={BAR_HEIGHT / 2}
+            fill={colors[`${tone}Stroke`]}
+            opacity={segmentIndex === activeIndex ? 1 : 0.33}
+          />
         ))}
-        <Circle
-          cx={markerX}
-          cy={BAR_CENTER_Y}
-          r={MARKER_RADIUS}
-          fill={colors.card}
-          stroke={colors.text}
-          strokeWidth={3}
-        />
+        {segments.slice(1).map(({ start }) => (
+          <ChartText key={start} x={scaleX(start)} y={HEIGHT - 11} text={String(start)} />
+        ))}
+        {markerX !== null && (
+          <Circle
+            cx={markerX}
+            cy={BAR_CENTER_Y}
+            r={MARKER_RADIUS}
+            fill={colors.card}
+            stroke={colors.text}
+            strokeWidth={3}
+          />
+        )}
       </Svg>
     </View>
   );
