@@ -48,12 +48,13 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
         },
       ],
     },

@@ -1,6 +1,7 @@
 import { createLongHistory } from '@test/fixtures/scale-entries';
 
 import appConfig from '../app.json';
+
 import { expect, test } from './support/fixtures';
 import { PHONES } from './support/phones';
 

@@ -22,8 +22,9 @@ function runBinary(name, args, cwd) {
 function generateNativeProjects(androidOverrides = {}) {
   const directory = mkdtempSync(path.join(tmpdir(), 'psyabacus-prebuild-'));
   projectDirectories.push(directory);
-  for (const name of ['package.json', 'assets', 'plugins'])
+  for (const name of ['package.json', 'assets', 'plugins']) {
     cpSync(path.join(ROOT_DIRECTORY, name), path.join(directory, name), { recursive: true });
+  }
   symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
 
   const { expo } = JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, 'app.json'), 'utf8'));
@@ -36,7 +37,7 @@ function generateNativeProjects(androidOverrides = {}) {
 }
 
 /** The manifests that Gradle merges from React Native and every autolinked library, other than debug-only ones. */
-function readLibraryManifests() {
+function readDependencyManifests() {
   const queryAutolinking = (command) =>
     JSON.parse(
       runBinary('expo-modules-autolinking', [command, '--platform', 'android', '--json'], ROOT_DIRECTORY),
@@ -69,17 +70,17 @@ function listBuildPermissions(readProjectFile, buildType) {
   const appManifests = ['main', buildType].map((sourceSet) =>
     readProjectFile(`android/app/src/${sourceSet}/AndroidManifest.xml`),
   );
-  return listMergedPermissions([...appManifests, ...libraryManifests]);
+  return listMergedPermissions([...appManifests, ...dependencyManifests]);
 }
 
 const removeWhitespace = (text) => text.replace(/\s/g, '');
 
 let readFile;
-let libraryManifests;
+let dependencyManifests;
 
 beforeAll(() => {
   readFile = generateNativeProjects();
-  libraryManifests = readLibraryManifests();
+  dependencyManifests = readDependencyManifests();
 });
 
 afterAll(() => projectDirectories.forEach((directory) => rmSync(directory, { recursive: true })));
@@ -94,7 +95,7 @@ describe('Android', () => {
   });
 
   it('detects a permission that a library declares', () => {
-    expect(listMergedPermissions(libraryManifests)).toContain('android.permission.VIBRATE');
+    expect(listMergedPermissions(dependencyManifests)).toContain('android.permission.VIBRATE');
   });
 
   it('detects a permission that is added to the app', () => {

@@ -33,7 +33,8 @@ export class InMemoryStorage implements KeyValueStorage {
   }
 
   private throwIfFailing(operation: Operation, key: StorageKey): void {
-    if (this.failingCalls.has(`${operation} ${key}`))
+    if (this.failingCalls.has(`${operation} ${key}`)) {
       throw new Error(`Simulated failure of ${operation}("${key}")`);
+    }
   }
 }

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { DRUGS } from '@/content/drugs';
 
 import { createQtcForm } from '../calculators';
+
 import { PROOF_SEED } from './comparison';
 
 export const PROPERTY_OPTIONS = { seed: PROOF_SEED, numRuns: 5000 };

@@ -13,6 +13,8 @@ import { scoreScale } from '@/domain/scales/score-scale';
 import { buildTrend } from '@/domain/scales/trend-series';
 
 import { evaluateRegimen } from '../calculators';
+import { createScaleEntryFixture } from '../fixtures/scale-entries';
+
 import {
   bmiFormArbitrary,
   methodArbitrary,
@@ -22,7 +24,6 @@ import {
   regimenArbitrary,
 } from './arbitraries';
 import { isEquationTrue, listEquations } from './pocket-calculator';
-import { createScaleEntryFixture } from '../fixtures/scale-entries';
 
 const EXPORT_ARBITRARIES = {
   QTc: qtcFormArbitrary.map((form) => formatQtcExport(calculateQtc(parseQtcInput(form).input), 0)),

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { evaluateBmi } from '../calculators';
+
 import { Comparison, listIntegers, PROOF_SEED } from './comparison';
 import { describeImperialBmi, describeMetricBmi, describeWeightGain, formatScaled } from './oracle';
 

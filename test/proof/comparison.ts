@@ -13,7 +13,8 @@ export class Comparison {
 
   addCase(input, actual, expected) {
     this.caseCount += 1;
-    if (actual !== expected && this.mismatches.length < MAX_REPORTED_MISMATCH_COUNT)
+    if (actual !== expected && this.mismatches.length < MAX_REPORTED_MISMATCH_COUNT) {
       this.mismatches.push({ input, actual, expected });
+    }
   }
 }

@@ -1,6 +1,7 @@
 import { DRUG_TABLE } from '@/content/drug-table';
 
 import { evaluateRegimen } from '../calculators';
+
 import { Comparison, listIntegers } from './comparison';
 import { describeConsensusEquivalent, describeDddRatio, formatScaled } from './oracle';
 

@@ -8,6 +8,7 @@ import { deleteAllEntries, deleteEntry, loadHistory, saveEntry } from '@/store/h
 
 import { createScaleEntryFixture } from '../fixtures/scale-entries';
 import { InMemoryStorage } from '../in-memory-storage';
+
 import { PROPERTY_OPTIONS } from './arbitraries';
 
 const labelArbitrary = fc

@@ -11,6 +11,7 @@ import { formatRateField } from '@/domain/qtc/qtc-fields';
 import { parseQtcInput } from '@/domain/qtc/qtc-form';
 
 import { createBmiForm, createQtcForm, evaluateBmi, evaluateQtc, evaluateRegimen } from '../calculators';
+
 import { bmiFormArbitrary, PROPERTY_OPTIONS, qtcFormArbitrary } from './arbitraries';
 
 const textArbitrary = fc.oneof(

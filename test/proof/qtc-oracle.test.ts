@@ -1,4 +1,5 @@
 import { evaluateQtc } from '../calculators';
+
 import { Comparison, listIntegers } from './comparison';
 import { calculateQtcTenths, describeQtc } from './oracle';
 

@@ -4,6 +4,7 @@ import { BMI_REFERENCES } from '@/content/references';
 import type { DateInput } from '../dates';
 import { formatExportText, indentLine } from '../export-text';
 import { formatNotice } from '../notice';
+
 import type { Bmi, BmiInput, BmiResult } from './calculate-bmi';
 import { formatHeight } from './height';
 import type { WeightChange } from './weight-change';

@@ -1,5 +1,6 @@
 import type { FieldError } from '../numbers/decimal-input';
 import type { UnitSystem } from '../settings';
+
 import type { BmiInput } from './calculate-bmi';
 import { type HeightField, parseHeightField } from './height-field';
 import { parseWeightField, type WeightField, type WeightUnit } from './weight';

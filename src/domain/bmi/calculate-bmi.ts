@@ -3,6 +3,11 @@ import { BMI_CATEGORIES, PLAUSIBLE_BMI_RANGE } from '@/content/bmi';
 
 import { findBand } from '../bands';
 import type { Notice } from '../notice';
+import { formatFixed } from '../numbers/number-format';
+import { createDerivedOperand, getEqualitySign } from '../numbers/operand';
+import { isInRange } from '../numbers/range';
+import { roundToTenth } from '../numbers/rounding';
+
 import { CM_PER_INCH, getHeightCm, type Height, INCHES_PER_FOOT } from './height';
 import {
   convertWeight,
@@ -12,10 +17,6 @@ import {
   type WeightUnit,
 } from './weight';
 import { calculateWeightChange, type WeightChange } from './weight-change';
-import { formatFixed } from '../numbers/number-format';
-import { createDerivedOperand, getEqualitySign } from '../numbers/operand';
-import { isInRange } from '../numbers/range';
-import { roundToTenth } from '../numbers/rounding';
 
 export interface BmiInput {
   height: Height | null;

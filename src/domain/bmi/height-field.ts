@@ -8,6 +8,7 @@ import {
 import { formatTrimmed } from '../numbers/number-format';
 import { divideRange, formatRange, isInRange, type Range, roundRangeInward } from '../numbers/range';
 import type { UnitSystem } from '../settings';
+
 import { CM_PER_INCH, formatHeight, getHeightCm, type Height, INCHES_PER_FOOT, splitInches } from './height';
 
 /** The text as typed, with the unit system that was on screen at the time. */
@@ -70,8 +71,9 @@ function parseImperialHeight(field: HeightField, displayUnits: UnitSystem): Pars
       inchesError: null,
     };
   }
-  if (feet.value === null || inches.value === null)
+  if (feet.value === null || inches.value === null) {
     return { value: null, error: feet.error, inchesError: inches.error };
+  }
 
   const height: Height = { units: 'imperial', feet: feet.value, inches: inches.value };
   const heightCm = getHeightCm(height);

@@ -1,5 +1,9 @@
 import { SIGNIFICANT_GAIN_PERCENT } from '@/content/bmi';
 
+import { formatFixed, formatSigned } from '../numbers/number-format';
+import { createDerivedOperand, getEqualitySign } from '../numbers/operand';
+import { roundToTenth, roundUpToTenth } from '../numbers/rounding';
+
 import {
   convertWeight,
   createWeightOperand,
@@ -7,9 +11,6 @@ import {
   type Weight,
   type WeightUnit,
 } from './weight';
-import { formatFixed, formatSigned } from '../numbers/number-format';
-import { createDerivedOperand, getEqualitySign } from '../numbers/operand';
-import { roundToTenth, roundUpToTenth } from '../numbers/rounding';
 
 export interface WeightChange {
   percentText: string;

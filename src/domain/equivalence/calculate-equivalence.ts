@@ -1,9 +1,10 @@
 import { CHLORPROMAZINE_DDD_MG, type MethodId, METHODS } from '@/content/equivalence';
 
+import { createDerivedOperand } from '../numbers/operand';
+
 import { convertDose, type Equivalent, hasReference, isUnusuallyHigh, sumRegimen } from './convert-dose';
 import type { RegimenItem } from './equivalence-form';
 import { describeReference, formatEquation, formatEquivalent } from './equivalence-format';
-import { createDerivedOperand } from '../numbers/operand';
 
 export interface EquivalenceRow extends RegimenItem {
   /** Null when the method has no data for the drug. */

@@ -1,10 +1,11 @@
 import type { DrugRecord } from '@/content/drugs';
 import { type MethodId, METHODS } from '@/content/equivalence';
 
-import type { RegimenItem } from './equivalence-form';
-import { formatEquation, formatEquivalent } from './equivalence-format';
 import { createDerivedOperand, createInputOperand, getEqualitySign } from '../numbers/operand';
 import { roundHalfAwayFromZero } from '../numbers/rounding';
+
+import type { RegimenItem } from './equivalence-form';
+import { formatEquation, formatEquivalent } from './equivalence-format';
 
 export interface Equivalent {
   /** mg of chlorpromazine per day, or a multiple of the DDD. */

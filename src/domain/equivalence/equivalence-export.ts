@@ -9,6 +9,7 @@ import { EQUIVALENCE_REFERENCES } from '@/content/references';
 
 import type { DateInput } from '../dates';
 import { type ExportSection, formatExportText, indentLine } from '../export-text';
+
 import type {
   EquivalenceResult,
   EquivalenceRow,

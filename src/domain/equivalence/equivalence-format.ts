@@ -3,16 +3,18 @@ import type { Strength } from '@/content/drug-table';
 import type { DrugRecord } from '@/content/drugs';
 import { CONSENSUS_CHLORPROMAZINE_MG, type MethodId, METHODS } from '@/content/equivalence';
 
-import type { Dose } from './equivalence-form';
 import { formatFixed, formatTrimmed } from '../numbers/number-format';
 import { getEqualitySign, type Operand } from '../numbers/operand';
 import { roundHalfAwayFromZero } from '../numbers/rounding';
 
+import type { Dose } from './equivalence-form';
+
 /** "342.9" or "600" by consensus, "1.20" by DDD. A dose is never printed as 0. */
 export function formatEquivalent(value: number, methodId: MethodId): string {
   const { decimalCount } = METHODS[methodId];
-  if (roundHalfAwayFromZero(value, decimalCount) === 0)
+  if (roundHalfAwayFromZero(value, decimalCount) === 0) {
     return `<${formatFixed(10 ** -decimalCount, decimalCount)}`;
+  }
   return methodId === 'ddd' ? formatFixed(value, decimalCount) : formatTrimmed(value, decimalCount);
 }
 

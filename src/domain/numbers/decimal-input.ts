@@ -48,8 +48,9 @@ export function parseDecimalInput(rawText: string): ParsedField<number> {
     return createInvalidField('Enter digits only, with at most one decimal point or comma.');
   }
   if (AMBIGUOUS_PATTERN.test(text)) return createInvalidField(describeAmbiguity(text, value));
-  if (value > Number.MAX_SAFE_INTEGER)
+  if (value > Number.MAX_SAFE_INTEGER) {
     return createInvalidField('This number is too long. Enter fewer digits.');
+  }
   if ((countDecimals(text) ?? 0) > MAX_INPUT_DECIMAL_COUNT) {
     return createInvalidField(`Enter at most ${MAX_INPUT_DECIMAL_COUNT} decimal places.`);
   }

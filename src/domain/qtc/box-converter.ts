@@ -1,7 +1,5 @@
 import { type PaperSpeedMmPerSecond, SMALL_BOX_MS } from '@/content/qtc';
 
-import { QRS_RANGE_MS, QT_RANGE_MS, RATE_RANGES } from './qtc-fields';
-import type { QtcFormValues } from './qtc-form';
 import {
   formatUnambiguousInput,
   MAX_INPUT_DECIMAL_COUNT,
@@ -10,6 +8,9 @@ import {
 } from '../numbers/decimal-input';
 import { divideRange, formatRange, type Range } from '../numbers/range';
 import { roundHalfAwayFromZero } from '../numbers/rounding';
+
+import { QRS_RANGE_MS, QT_RANGE_MS, RATE_RANGES } from './qtc-fields';
+import type { QtcFormValues } from './qtc-form';
 
 export const INTERVAL_NAMES = ['QT', 'RR', 'QRS'] as const;
 export type IntervalName = (typeof INTERVAL_NAMES)[number];

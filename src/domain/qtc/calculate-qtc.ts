@@ -2,6 +2,7 @@ import { HIGH_RISK_FROM_MS, PROLONGED_ABOVE_MS, type Sex, WIDE_QRS_FROM_MS } fro
 import { QTC_REFERENCES, type References, WIDE_QRS_REFERENCES } from '@/content/references';
 
 import type { Notice } from '../notice';
+
 import { compareWithEarlierEcg, type QtcComparison } from './qtc-comparison';
 import { type EcgReading, QTC_FORMULAS } from './qtc-formulas';
 import { listQtcNotices } from './qtc-notices';

@@ -2,11 +2,12 @@ import { CITATIONS } from '@/content/citations';
 import { FLAGGED_RISE_FROM_MS, type Sex } from '@/content/qtc';
 
 import type { Notice } from '../notice';
+import { formatSigned } from '../numbers/number-format';
+import { roundToTenth } from '../numbers/rounding';
+
 import type { EcgReading } from './qtc-formulas';
 import { isQtShorterThanRr } from './qtc-notices';
 import { calculateQtcRow, type QtcRow } from './qtc-row';
-import { formatSigned } from '../numbers/number-format';
-import { roundToTenth } from '../numbers/rounding';
 
 export interface QtcChange {
   earlierRow: QtcRow;

@@ -3,6 +3,7 @@ import { QTC_STATUSES } from '@/content/qtc';
 import type { DateInput } from '../dates';
 import { formatExportText, indentLine } from '../export-text';
 import { formatNotice } from '../notice';
+
 import type { QtcInput, QtcResult } from './calculate-qtc';
 import { type QtcChange, type QtcComparison, RISE_FLAG, RISE_NOTE } from './qtc-comparison';
 import type { EcgReading } from './qtc-formulas';

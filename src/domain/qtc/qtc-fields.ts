@@ -1,4 +1,3 @@
-import { convertRate, type Rate, type RateUnit } from './rate';
 import {
   createInvalidField,
   parseBoundedInput,
@@ -7,6 +6,8 @@ import {
 } from '../numbers/decimal-input';
 import { formatTrimmed } from '../numbers/number-format';
 import { formatRange, isInRange, type Range } from '../numbers/range';
+
+import { convertRate, type Rate, type RateUnit } from './rate';
 
 /** The text as typed, with the unit that was on screen at the time. */
 export interface RateField {

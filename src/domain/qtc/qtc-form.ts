@@ -1,10 +1,11 @@
 import type { Sex } from '@/content/qtc';
 
+import type { FieldError } from '../numbers/decimal-input';
+
 import type { QtcInput } from './calculate-qtc';
 import { parseQrsField, parseQtField, parseRateField, type RateField } from './qtc-fields';
 import type { EcgReading } from './qtc-formulas';
 import type { Rate, RateUnit } from './rate';
-import type { FieldError } from '../numbers/decimal-input';
 
 export interface QtcFormValues {
   displayRateUnit: RateUnit;

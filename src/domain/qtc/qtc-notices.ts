@@ -1,10 +1,11 @@
 import { QTC_STATUSES, RELIABLE_RATE_RANGE_BPM, SHORT_UP_TO_MS } from '@/content/qtc';
 
 import type { Notice } from '../notice';
+import { isInRange } from '../numbers/range';
+
 import type { EcgReading } from './qtc-formulas';
 import type { QtcRow } from './qtc-row';
 import { convertRate } from './rate';
-import { isInRange } from '../numbers/range';
 
 const QT_NOT_SHORTER_NOTICE: Notice = {
   tone: 'warning',
@@ -55,8 +56,9 @@ export function listQtcNotices(reading: EcgReading, rows: QtcRow[]): Notice[] {
   const notices: Notice[] = [];
   if (!isQtShorterThanRr(reading)) notices.push(QT_NOT_SHORTER_NOTICE);
   if (formulaChoiceNotice) notices.push(formulaChoiceNotice);
-  if (!isInRange(convertRate(reading.rate, 'bpm'), RELIABLE_RATE_RANGE_BPM))
+  if (!isInRange(convertRate(reading.rate, 'bpm'), RELIABLE_RATE_RANGE_BPM)) {
     notices.push(EXTREME_RATE_NOTICE);
+  }
   if (hasShortQtc && !hasLongQtc) notices.push(SHORT_QTC_NOTICE);
   return notices;
 }

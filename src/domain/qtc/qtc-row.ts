@@ -6,9 +6,10 @@ import {
   type Sex,
 } from '@/content/qtc';
 
-import type { EcgReading, QtcFormula } from './qtc-formulas';
 import { formatFixed } from '../numbers/number-format';
 import { roundToTenth } from '../numbers/rounding';
+
+import type { EcgReading, QtcFormula } from './qtc-formulas';
 
 export interface QtcValue {
   /** Rounded to 0.1, as displayed. */

@@ -1,6 +1,7 @@
+import type { Range } from '../numbers/range';
+
 import { type EcgReading, QTC_FORMULAS, type QtcFormula } from './qtc-formulas';
 import { convertRate } from './rate';
-import type { Range } from '../numbers/range';
 
 export interface RateCurve {
   formula: QtcFormula;

@@ -3,6 +3,7 @@ import { ITEM_9_ALERT, ITEM_9_FLAG } from '@/content/scales';
 
 import { type DateInput, formatDay } from '../dates';
 import { type ExportSection, formatExportText, indentLine } from '../export-text';
+
 import {
   type DatedResult,
   describeImportantChange,

@@ -1,8 +1,9 @@
 import { type Scale, SCALES } from '@/content/scales';
 
+import { formatSigned } from '../numbers/number-format';
+
 import { type ScaleResult, scoreScale } from './score-scale';
 import type { TrendPoint, TrendSeries } from './trend-series';
-import { formatSigned } from '../numbers/number-format';
 
 export interface DatedResult {
   result: ScaleResult;

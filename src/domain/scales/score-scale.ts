@@ -53,8 +53,9 @@ export function formatBandRange(scale: Scale, band: Band): string {
 
 function createScoredItem(text: string, score: number | undefined): ScoredItem {
   const anchor = score === undefined ? undefined : ANCHORS[score];
-  if (score === undefined || anchor === undefined)
+  if (score === undefined || anchor === undefined) {
     throw new RangeError(`score must be 0, 1, 2 or 3, received ${score}`);
+  }
   return { text, score, anchor };
 }
 

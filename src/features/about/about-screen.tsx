@@ -13,11 +13,12 @@ import { TabScreen } from '@/ui/layout/screen';
 import { Section } from '@/ui/layout/section';
 import { Logo } from '@/ui/logo';
 
-import { SettingsCard } from './settings-card';
 import { DisclaimerCard } from '../disclaimer/disclaimer-card';
 import { ReviewStatus } from '../disclaimer/review-status';
 import { UnreadableHistoryBanner } from '../history/unreadable-history-banner';
 import { TABS } from '../navigation/tabs';
+
+import { SettingsCard } from './settings-card';
 
 export function AboutScreen(): ReactElement {
   return (

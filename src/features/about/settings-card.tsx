@@ -36,8 +36,9 @@ export function SettingsCard(): ReactElement {
 
   async function changeSettings(changes: Partial<Settings>): Promise<void> {
     const isStored = await dispatch(updateSettings(changes));
-    if (!isStored)
+    if (!isStored) {
       showToast({ message: 'Setting not saved. It applies until the app closes.', isError: true });
+    }
   }
 
   function setHistoryEnabled(isEnabled: boolean): void {

@@ -6,12 +6,13 @@ import { parseBmiInput } from '@/domain/bmi/bmi-form';
 import { calculateBmiResult } from '@/domain/bmi/calculate-bmi';
 import { useAppSelector } from '@/store/hooks';
 
-import { BmiFormCard } from './bmi-form-card';
-import { BmiCard, WeightChangeCard } from './bmi-result-cards';
 import { CalculatorScreen } from '../forms/calculator-screen';
 import { ExportButtons } from '../results/export-buttons';
 import { NoticeList } from '../results/notice-list';
 import { ReferenceSections } from '../results/reference-sections';
+
+import { BmiFormCard } from './bmi-form-card';
+import { BmiCard, WeightChangeCard } from './bmi-result-cards';
 
 function BmiCalculator(): ReactElement {
   const form = useAppSelector((state) => state.bmiForm);

@@ -12,8 +12,9 @@ import { Sheet } from '@/ui/layout/sheet';
 import { useIsCompactLayout } from '@/ui/layout/use-layout';
 import { Chip } from '@/ui/results/chip';
 
-import { DrugSearchList } from './drug-search-list';
 import { NotFoundScreen } from '../navigation/not-found-screen';
+
+import { DrugSearchList } from './drug-search-list';
 
 interface DrugOptionProps {
   drug: DrugRecord;

@@ -23,13 +23,14 @@ import { DeferredMount } from '@/ui/layout/deferred-mount';
 import { ListCard } from '@/ui/layout/list-card';
 import { ButtonRow } from '@/ui/layout/list-row';
 
+import { CalculatorScreen } from '../forms/calculator-screen';
+import { ExportButtons } from '../results/export-buttons';
+import { ReferenceSections } from '../results/reference-sections';
+
 import { DoseRowCard } from './dose-row-card';
 import { openDrugPicker } from './open-drug-picker';
 import { OtherMethodSection } from './other-method-section';
 import { TotalCard } from './total-card';
-import { CalculatorScreen } from '../forms/calculator-screen';
-import { ExportButtons } from '../results/export-buttons';
-import { ReferenceSections } from '../results/reference-sections';
 
 const METHOD_OPTIONS: RadioOption<MethodId>[] = [
   { value: 'consensus', title: METHODS.consensus.name },

@@ -11,9 +11,9 @@ function AppTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   function selectTab(routeName: string): void {
     // A stack returns to its first screen when its own tab emits tabPress.
-    if (routeName === selectedRoute?.name)
+    if (routeName === selectedRoute?.name) {
       navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
-    else navigation.navigate(routeName);
+    } else navigation.navigate(routeName);
   }
 
   return (

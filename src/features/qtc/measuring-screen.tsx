@@ -6,10 +6,11 @@ import { StackScreen } from '@/ui/layout/screen';
 import { ScrollPage } from '@/ui/layout/scroll-page';
 import { Section } from '@/ui/layout/section';
 
-import { BoxConverterCard } from './box-converter-card';
-import { EcgDiagram } from './ecg-diagram';
 import { ClearFormButton } from '../forms/clear-form-button';
 import { StaleInputPrompt } from '../forms/stale-input-prompt';
+
+import { BoxConverterCard } from './box-converter-card';
+import { EcgDiagram } from './ecg-diagram';
 
 export function MeasuringScreen(): ReactElement {
   return (

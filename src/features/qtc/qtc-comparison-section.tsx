@@ -8,8 +8,9 @@ import { ListCard } from '@/ui/layout/list-card';
 import { Section } from '@/ui/layout/section';
 import { Chip } from '@/ui/results/chip';
 
-import { FormulaRow } from './formula-row';
 import { NoticeList } from '../results/notice-list';
+
+import { FormulaRow } from './formula-row';
 
 export function QtcComparisonSection({ comparison }: { comparison: QtcComparison }): ReactElement {
   useAnnouncement(comparison.changes.map(summarizeQtcChange).join('. '));

@@ -9,15 +9,16 @@ import { useAppSelector } from '@/store/hooks';
 import { ListCard } from '@/ui/layout/list-card';
 import { ButtonRow } from '@/ui/layout/list-row';
 
+import { CalculatorScreen } from '../forms/calculator-screen';
+import { ExportButtons } from '../results/export-buttons';
+import { NoticeList } from '../results/notice-list';
+import { ReferenceSections } from '../results/reference-sections';
+
 import { QtcComparisonSection } from './qtc-comparison-section';
 import { QtcFormCard } from './qtc-form-card';
 import { QtcResultCard } from './qtc-result-card';
 import { RateChartSection } from './rate-chart-section';
 import { WideQrsSection } from './wide-qrs-section';
-import { CalculatorScreen } from '../forms/calculator-screen';
-import { ExportButtons } from '../results/export-buttons';
-import { NoticeList } from '../results/notice-list';
-import { ReferenceSections } from '../results/reference-sections';
 
 function QtcResultDetails({ result }: { result: QtcResult }): ReactElement {
   return (

@@ -30,8 +30,9 @@ export function ExportButtons({ formatText }: ExportButtonsProps): ReactElement 
     try {
       await Share.share({ message: formatText(Date.now()) });
     } catch (error) {
-      if (!isShareCancellation(error))
+      if (!isShareCancellation(error)) {
         showToast({ message: 'Could not share. Try Copy instead.', isError: true });
+      }
     }
   }
 

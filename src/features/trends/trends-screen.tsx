@@ -11,13 +11,14 @@ import { SegmentedControl } from '@/ui/controls/segmented-control';
 import { ListPage } from '@/ui/layout/list-page';
 import { StackScreen } from '@/ui/layout/screen';
 
+import { DeleteEntryDialog } from '../history/delete-entry-dialog';
+import { UnreadableHistoryBanner } from '../history/unreadable-history-banner';
+import { ReferenceSections } from '../results/reference-sections';
+
 import { EmptyTrendCard } from './empty-trend-card';
 import { EntryRow } from './entry-row';
 import { LabelFilter } from './label-filter';
 import { TrendCard } from './trend-card';
-import { DeleteEntryDialog } from '../history/delete-entry-dialog';
-import { UnreadableHistoryBanner } from '../history/unreadable-history-banner';
-import { ReferenceSections } from '../results/reference-sections';
 
 const SCALE_OPTIONS = SCALE_IDS.map((scaleId) => ({ value: scaleId, title: SCALES[scaleId].name }));
 

@@ -2,8 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type BmiFormValues, EMPTY_BMI_FORM } from '@/domain/bmi/bmi-form';
 
-import { clearForm } from './form-actions';
 import { mergeSettings } from '../settings/settings-slice';
+
+import { clearForm } from './form-actions';
 
 export const bmiFormSlice = createSlice({
   name: 'bmiForm',

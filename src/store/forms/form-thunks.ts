@@ -5,6 +5,7 @@ import { hasQtcInput } from '@/domain/qtc/qtc-form';
 import { hasScaleInput } from '@/domain/scales/scale-form';
 
 import type { AppThunk } from '../app-store';
+
 import { clearForm } from './form-actions';
 import { markFormStale } from './stale-forms-slice';
 

@@ -2,6 +2,7 @@ import { createLongHistory, createScaleEntryFixture } from '@test/fixtures/scale
 import { InMemoryStorage } from '@test/in-memory-storage';
 
 import { createAppStore } from '../app-store';
+
 import { deleteAllEntries, deleteEntry, loadHistory, saveEntry } from './history-thunks';
 
 const storedEntry = createScaleEntryFixture({ total: 5 });

@@ -2,6 +2,7 @@ import { MAX_ENTRY_COUNT, type ScaleEntry } from '@/domain/scales/scale-entry';
 import { readEntries, writeEntries } from '@/storage/entry-storage';
 
 import type { AppThunk } from '../app-store';
+
 import { markHistoryUnreadable, setEntries } from './history-slice';
 
 export type WriteOutcome = 'stored' | 'full' | 'unavailable';

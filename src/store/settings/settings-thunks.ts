@@ -3,6 +3,7 @@ import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { readSettings, writeSettings } from '@/storage/settings-storage';
 
 import type { AppThunk } from '../app-store';
+
 import { mergeSettings } from './settings-slice';
 
 /** Unreadable settings load as the defaults, which show the first-launch notice. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { AppText } from '../app-text';
+
 import { ChartLine, type LineStyle } from './chart';
 
 export const LEGEND_SYMBOL_SIZE = 16;

@@ -15,8 +15,9 @@ export function removeCrowdedTicks(
 ): number[] {
   const ticks: number[] = [];
   for (const candidate of candidates) {
-    if (ticks.every((tick) => Math.abs(scale(tick) - scale(candidate)) >= minimumSpacing))
+    if (ticks.every((tick) => Math.abs(scale(tick) - scale(candidate)) >= minimumSpacing)) {
       ticks.push(candidate);
+    }
   }
   return ticks;
 }

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
 import type { IconName } from '../icon-paths';
-import { ScalingPressable } from './scaling-pressable';
 import type { ColorName } from '../theme/colors';
+
+import { ScalingPressable } from './scaling-pressable';
 
 const VARIANTS = {
   primary: { classes: 'bg-brand', color: 'onBrand' },

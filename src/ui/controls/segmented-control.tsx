@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '../app-text';
+
 import type { RadioGroupProps } from './radio-group';
 
 export function SegmentedControl<Value>({

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { AppText, Caption } from '../app-text';
 import { Icon } from '../icon';
+import { DURATIONS_MS } from '../theme/tokens';
+
 import { FadeIn } from './fade-in';
 import { useAnnouncement } from './use-announcement';
-import { DURATIONS_MS } from '../theme/tokens';
 
 const FILL_CLASSES = { danger: 'bg-dangerFill', warning: 'bg-warningFill', info: 'bg-infoFill' };
 

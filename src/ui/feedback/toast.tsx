@@ -11,9 +11,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../app-text';
 import { Icon } from '../icon';
+import { DURATIONS_MS, SHADOWS } from '../theme/tokens';
+
 import { FadeIn } from './fade-in';
 import { useAnnouncement } from './use-announcement';
-import { DURATIONS_MS, SHADOWS } from '../theme/tokens';
 
 interface ToastProps {
   message: string;

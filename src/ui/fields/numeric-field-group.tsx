@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '../layout/use-layout';
+
 import { FieldErrorText } from './field-error-text';
 import { NumericField, type NumericFieldProps } from './numeric-field';
-import { useIsCompactLayout } from '../layout/use-layout';
 
 const TYPING_PAUSE_MS = 1000;
 

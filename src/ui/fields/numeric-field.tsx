@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Caption, Label } from '../app-text';
+
 import { InputBox } from './input-box';
 
 const UNIT_NAMES = {

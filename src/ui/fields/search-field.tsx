@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../controls/icon-button';
 import { Icon } from '../icon';
+
 import { InputBox } from './input-box';
 
 interface SearchFieldProps {

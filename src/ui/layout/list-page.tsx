@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { FlatList, type FlatListProps, type ViewStyle } from 'react-native';
 
-import { KEYBOARD_SCROLL_PROPS } from './keyboard-scroll-props';
 import { SPACING } from '../theme/tokens';
+
+import { KEYBOARD_SCROLL_PROPS } from './keyboard-scroll-props';
 
 const CONTENT_STYLE: ViewStyle = {
   width: '100%',

@@ -7,6 +7,7 @@ import { AppText } from '../app-text';
 import { IconButton } from '../controls/icon-button';
 import { Icon } from '../icon';
 import type { IconName } from '../icon-paths';
+
 import { ScrollPage } from './scroll-page';
 
 /** At this multiplier "Equivalence" still fits on one line of a 320-wide screen. */

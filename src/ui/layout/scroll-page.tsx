@@ -9,8 +9,9 @@ import {
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { KEYBOARD_SCROLL_PROPS } from './keyboard-scroll-props';
 import { SPACING } from '../theme/tokens';
+
+import { KEYBOARD_SCROLL_PROPS } from './keyboard-scroll-props';
 
 export type PageScrollRef = RefObject<KeyboardAwareScrollViewRef | null>;
 

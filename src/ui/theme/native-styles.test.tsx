@@ -1,12 +1,13 @@
 import { render, screen } from 'nativewind/test';
 import { useColorScheme } from 'react-native';
 
-import { PALETTES } from './colors';
-import { ThemeRoot } from './theme-root';
-import { FONT_FAMILIES, SHADOWS } from './tokens';
 import tailwindConfig from '../../../tailwind.config';
 import { AppText } from '../app-text';
 import { Card } from '../layout/card';
+
+import { PALETTES } from './colors';
+import { ThemeRoot } from './theme-root';
+import { FONT_FAMILIES, SHADOWS } from './tokens';
 
 // Other screen tests ignore className. These compile it with NativeWind's phone pipeline, which differs from the preview's.
 

@@ -6,14 +6,15 @@ import { AppText } from '@/ui/app-text';
 import { StackScreen } from '@/ui/layout/screen';
 import { ScrollPage } from '@/ui/layout/scroll-page';
 
+import { ClearFormButton } from '../../forms/clear-form-button';
+import { StaleInputPrompt } from '../../forms/stale-input-prompt';
+
 import { DifficultyCard } from './difficulty-card';
 import { FormFooter } from './form-footer';
 import { Item9FormBanner } from './item-9-form-banner';
 import { ItemCard } from './item-card';
 import { LabelCard } from './label-card';
 import { useItemScrolling } from './use-item-scrolling';
-import { ClearFormButton } from '../../forms/clear-form-button';
-import { StaleInputPrompt } from '../../forms/stale-input-prompt';
 
 export function ScaleFormScreen({ scaleId }: { scaleId: ScaleId }): ReactElement {
   const { name, instruction, items } = SCALES[scaleId];

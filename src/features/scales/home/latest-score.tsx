@@ -9,6 +9,7 @@ import { AppText, Caption } from '@/ui/app-text';
 import { Icon } from '@/ui/icon';
 
 import { BandChip } from '../band-chip';
+
 import { EmptyMiniTrend, MiniTrend } from './mini-trend';
 
 export function LatestScore({ scaleId }: { scaleId: ScaleId }): ReactElement {

@@ -8,6 +8,7 @@ import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 
 import { StartScaleButton } from '../start-scale-button';
+
 import { LatestScore } from './latest-score';
 
 export function ScaleCard({ scaleId }: { scaleId: ScaleId }): ReactElement {

@@ -10,8 +10,9 @@ import { Screen } from '@/ui/layout/screen';
 import { ScrollPage } from '@/ui/layout/scroll-page';
 import { Logo } from '@/ui/logo';
 
-import { ScaleCard } from './scale-card';
 import { UnreadableHistoryBanner } from '../../history/unreadable-history-banner';
+
+import { ScaleCard } from './scale-card';
 
 export function ScalesHomeScreen(): ReactElement {
   const isHistoryEnabled = useAppSelector((state) => state.settings.values.historyEnabled);

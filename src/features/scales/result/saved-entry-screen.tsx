@@ -9,10 +9,11 @@ import { Button } from '@/ui/controls/button';
 import { StackScreen } from '@/ui/layout/screen';
 import { ScrollPage } from '@/ui/layout/scroll-page';
 
-import { ScaleResultView } from './scale-result-view';
 import { DeleteEntryDialog } from '../../history/delete-entry-dialog';
 import { UnreadableHistoryBanner } from '../../history/unreadable-history-banner';
 import { NotFoundScreen } from '../../navigation/not-found-screen';
+
+import { ScaleResultView } from './scale-result-view';
 
 export function SavedEntryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -31,8 +32,9 @@ export function SavedEntryScreen(): ReactElement {
       </StackScreen>
     );
   }
-  if (!entry)
+  if (!entry) {
     return <NotFoundScreen title="This score is not in history" message="It may have been deleted." />;
+  }
 
   return (
     <StackScreen title={`${SCALES[entry.scale].name} · ${formatDay(entry.createdAt)}`}>

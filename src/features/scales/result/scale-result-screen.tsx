@@ -11,9 +11,10 @@ import { Card } from '@/ui/layout/card';
 import { StackScreen } from '@/ui/layout/screen';
 import { ScrollPage } from '@/ui/layout/scroll-page';
 
-import { ScaleResultView } from './scale-result-view';
 import { StaleInputPrompt } from '../../forms/stale-input-prompt';
 import { SaveEntryButton } from '../../history/save-entry-button';
+
+import { ScaleResultView } from './scale-result-view';
 
 export function ScaleResultScreen({ scaleId }: { scaleId: ScaleId }): ReactElement {
   const dispatch = useAppDispatch();

@@ -7,11 +7,12 @@ import { formatScaleExport } from '@/domain/scales/scale-export';
 import { scoreScale } from '@/domain/scales/score-scale';
 import { Banner } from '@/ui/feedback/banner';
 
+import { ExportButtons } from '../../results/export-buttons';
+import { ReferenceSections } from '../../results/reference-sections';
+
 import { BandTable } from './band-table';
 import { ItemBreakdown } from './item-breakdown';
 import { ScoreCard } from './score-card';
-import { ExportButtons } from '../../results/export-buttons';
-import { ReferenceSections } from '../../results/reference-sections';
 
 interface ScaleResultViewProps {
   entry: ScaleEntry;
