@@ -4,7 +4,7 @@ import { type MethodId, METHODS } from '@/content/equivalence';
 import { createDerivedOperand, createInputOperand, getEqualitySign } from '../numbers/operand';
 import { roundHalfAwayFromZero } from '../numbers/rounding';
 
-import type { RegimenItem } from './equivalence-form';
+import type { Dose, RegimenItem } from './equivalence-form';
 import { formatEquation, formatEquivalent } from './equivalence-format';
 
 export interface Equivalent {
@@ -22,6 +22,27 @@ export function hasReference(drug: DrugRecord, methodId: MethodId): boolean {
   return getReferenceMg(drug, methodId) !== null;
 }
 
+function calculateEquivalentValue(
+  { doseMg, intervalDays }: Dose,
+  referenceMg: number,
+  methodId: MethodId,
+): number {
+  const ratio = doseMg / intervalDays / referenceMg;
+  return methodId === 'consensus' ? ratio * 100 : ratio;
+}
+
+/** The unrounded equivalents of the convertible items. */
+function listEquivalentValues(items: RegimenItem[], methodId: MethodId): number[] {
+  return items.flatMap(({ drug, dose }) => {
+    const referenceMg = getReferenceMg(drug, methodId);
+    return dose === null || referenceMg === null ? [] : calculateEquivalentValue(dose, referenceMg, methodId);
+  });
+}
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 /** Returns null when the dose is incomplete or the method has no data for the drug. It never estimates. */
 export function convertDose({ drug, dose }: RegimenItem, methodId: MethodId): Equivalent | null {
   const referenceMg = getReferenceMg(drug, methodId);
@@ -29,8 +50,7 @@ export function convertDose({ drug, dose }: RegimenItem, methodId: MethodId): Eq
 
   const isDaily = dose.intervalDays === 1;
   const dailyDoseMg = dose.doseMg / dose.intervalDays;
-  const ratio = dailyDoseMg / referenceMg;
-  const unroundedValue = methodId === 'consensus' ? ratio * 100 : ratio;
+  const unroundedValue = calculateEquivalentValue(dose, referenceMg, methodId);
   const text = formatEquivalent(unroundedValue, methodId);
 
   const dailyDose = isDaily ? createInputOperand(dailyDoseMg) : createDerivedOperand(dailyDoseMg);
@@ -43,10 +63,10 @@ export function convertDose({ drug, dose }: RegimenItem, methodId: MethodId): Eq
 
 /** Sums the unrounded equivalents of the convertible items. Returns null when there is none. */
 export function sumRegimen(items: RegimenItem[], methodId: MethodId): Equivalent | null {
-  const values = items.flatMap((item) => convertDose(item, methodId)?.unroundedValue ?? []);
+  const values = listEquivalentValues(items, methodId);
   if (values.length === 0) return null;
 
-  const unroundedValue = values.reduce((sum, value) => sum + value);
+  const unroundedValue = sumValues(values);
   const text = formatEquivalent(unroundedValue, methodId);
   const addends = values.map(createDerivedOperand);
   const sumLine = formatEquation(addends.map((addend) => addend.text).join(' + '), addends, text);
@@ -55,8 +75,8 @@ export function sumRegimen(items: RegimenItem[], methodId: MethodId): Equivalent
 
 function exceedsThreshold(items: RegimenItem[], methodId: MethodId): boolean {
   const { decimalCount, unusuallyHighAbove } = METHODS[methodId];
-  const sum = sumRegimen(items, methodId);
-  return sum !== null && roundHalfAwayFromZero(sum.unroundedValue, decimalCount) > unusuallyHighAbove;
+  const sum = sumValues(listEquivalentValues(items, methodId));
+  return roundHalfAwayFromZero(sum, decimalCount) > unusuallyHighAbove;
 }
 
 /** Tests the sum of items by both methods, so that the choice of method cannot hide a typing error. */
