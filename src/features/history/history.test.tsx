@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createLongHistory, SAMPLE_HISTORY } from '@test/fixtures/scale-entries';
 import { ACCEPTED_SETTINGS } from '@test/fixtures/settings';
 import { advanceTime, createStorage, renderApp } from '@test/render-app';
-import { pressButton, scoreScale, selectTab } from '@test/screen-actions';
+import { pressButton, scoreScale, selectOption, selectTab } from '@test/screen-actions';
 
 async function openResult(storedValues) {
   const storage = await renderApp('/', createStorage(storedValues));
@@ -23,6 +23,16 @@ describe('Save to history', () => {
     await openResult();
     await pressButton('Save to history');
     await pressButton('Back');
+    await pressButton('Score');
+    expect(screen.getByText('In history')).toBeVisible();
+  });
+
+  it('is not offered again after the same label is selected', async () => {
+    await renderApp('/');
+    await scoreScale('GAD-7', [1, 1, 1, 1, 1, 1, 1], 'A12');
+    await pressButton('Save to history');
+    await pressButton('Back');
+    await selectOption('A12');
     await pressButton('Score');
     expect(screen.getByText('In history')).toBeVisible();
   });

@@ -1,4 +1,4 @@
-import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ScaleId } from '@/content/scales';
 import { createScaleEntry, type ScaleEntry } from '@/domain/scales/scale-entry';
@@ -8,7 +8,7 @@ import { clearForm } from './form-actions';
 
 interface ScaleFormState {
   values: ScaleFormValues;
-  /** The result of the last Score. Any later edit resets it to null. */
+  /** The result of the last Score. Any later change to values resets it to null. */
   scoredEntry: ScaleEntry | null;
 }
 
@@ -18,20 +18,24 @@ function createEmptyState(scaleId: ScaleId): ScaleFormState {
   return { values: createEmptyScaleForm(scaleId), scoredEntry: null };
 }
 
+/** Immer keeps the identity of form.values when an assignment has changed nothing. */
+function discardOutdatedScore(form: ScaleFormState): void {
+  if (current(form.values) !== original(form.values)) form.scoredEntry = null;
+}
+
 export const scaleFormsSlice = createSlice({
   name: 'scaleForms',
   initialState: { PHQ9: createEmptyState('PHQ9'), GAD7: createEmptyState('GAD7') },
   reducers: {
     setAnswer: (state, { payload }: ScaleAction<{ itemIndex: number; score: number }>) => {
       const form = state[payload.scaleId];
-      if (form.values.answers[payload.itemIndex] === payload.score) return;
       form.values.answers[payload.itemIndex] = payload.score;
-      form.scoredEntry = null;
+      discardOutdatedScore(form);
     },
     updateScaleForm: (state, { payload }: ScaleAction<{ changes: Partial<ScaleFormValues> }>) => {
       const form = state[payload.scaleId];
       Object.assign(form.values, payload.changes);
-      form.scoredEntry = null;
+      discardOutdatedScore(form);
     },
     scoreForm: (state, { payload }: ScaleAction<Pick<ScaleEntry, 'id' | 'createdAt'>>) => {
       const form = state[payload.scaleId];
