@@ -1,6 +1,6 @@
 import type { Point } from './geometry';
 
-// Rasterizing a path with thousands of crossing segments takes seconds, so the drawn point count is bounded.
+// These functions bound the size of a path by the size of the chart, whatever the number of entries.
 
 /** Keeps the first point in each square cell of cellSize pixels. */
 export function removeOverlappingPoints(points: Point[], cellSize: number): Point[] {
